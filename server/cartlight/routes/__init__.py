@@ -1,0 +1,7 @@
+"""HTTP routes. Each declares its schemas, calls a service and commits."""
+
+from cartlight.routes import health
+
+BLUEPRINTS = [
+    health.blueprint,
+]

@@ -1,0 +1,1 @@
+"""Domain logic. Services raise `DomainError` and leave the commit to their caller."""
