@@ -1,0 +1,5 @@
+module.exports = {
+  displayName: 'integration',
+  rootDir: '../..',
+  testMatch: ['<rootDir>/dev/integration/**/*.test.ts'],
+};

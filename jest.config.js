@@ -1,0 +1,32 @@
+// These packages publish ES modules or untranspiled source.
+const UNTRANSPILED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  '@react-navigation',
+  '@shopify/flash-list',
+  '@invertase',
+  'expo',
+  '@expo',
+  'fast-check',
+  'pure-rand',
+  'standard-navigation',
+  'uuid',
+];
+
+module.exports = {
+  testTimeout: 30_000,
+  projects: [
+    {
+      displayName: 'app',
+      preset: '@react-native/jest-preset',
+      resolver: 'react-native-reanimated/jest/resolver',
+      testMatch: ['<rootDir>/{src,modules,dev}/**/*.test.{ts,tsx}'],
+      testPathIgnorePatterns: ['<rootDir>/dev/integration/'],
+      modulePathIgnorePatterns: ['<rootDir>/server/'],
+      setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
+      setupFilesAfterEnv: ['<rootDir>/dev/testing/setupJest.ts'],
+      transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
+    },
+    '<rootDir>/dev/integration/jest.config.js',
+  ],
+};
