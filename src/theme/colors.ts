@@ -1,4 +1,4 @@
-// Colours that do not depend on the theme: the brand mark, and whatever lies over a camera or photo.
+// Colours that are the same in both themes.
 const fixedColors = {
   accent: '#F5A623',
   onAccent: '#23261F',
@@ -7,6 +7,7 @@ const fixedColors = {
   imageBackground: '#F1F1EC',
   cameraBackground: '#0B0D0B',
   cameraScrim: '#000000B3',
+  cameraBorder: '#FFFFFF33',
   onCamera: '#FFFFFF',
   switchThumb: '#FFFFFF',
 };
@@ -76,4 +77,12 @@ export const darkColors: Colors = {
   series2: '#C59BF0',
   series3: '#5CCFE0',
   series4: '#F093C2',
+};
+
+export const logoColors = {
+  tile: '#1F6650',
+  cart: '#FFFFFF',
+  red: '#FF7561',
+  yellow: '#FFD43B',
+  green: '#6BE39C',
 };

@@ -1,4 +1,4 @@
-import type { ImageStyle, TextStyle, ViewStyle } from 'react-native';
+import { type ImageStyle, StyleSheet, type TextStyle, type ViewStyle } from 'react-native';
 
 import { type Colors, darkColors, lightColors } from './colors';
 import { useTheme } from './ThemeProvider';
@@ -7,8 +7,8 @@ type Styles = Record<string, ViewStyle | TextStyle | ImageStyle>;
 
 /** Builds the styles once for each theme, and returns a hook that selects the current theme's. */
 export function createStyles<T extends Styles>(buildStyles: (colors: Colors) => T): () => T {
-  const lightStyles = buildStyles(lightColors);
-  const darkStyles = buildStyles(darkColors);
+  const lightStyles = StyleSheet.create(buildStyles(lightColors));
+  const darkStyles = StyleSheet.create(buildStyles(darkColors));
 
   return function useStyles() {
     return useTheme().isDark ? darkStyles : lightStyles;

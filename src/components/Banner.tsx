@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { radii, sizes, spacing, useTheme } from '../theme';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { type Tone, TONES } from './tones';
+import { Touchable } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
+
+interface BannerProps {
+  message: string;
+  icon: IconName;
+  /** A `danger` banner is announced by screen readers. */
+  tone?: Exclude<Tone, 'accent'>;
+  action?: { label: string; onPress(): void };
+}
+
+export function Banner({ message, icon, tone = 'neutral', action }: BannerProps): ReactNode {
+  const { colors } = useTheme();
+  const { fill, content } = TONES[tone];
+  const isAlert = tone === 'danger';
+  useAnnouncement(isAlert ? message : null);
+
+  return (
+    <View style={[styles.banner, { backgroundColor: colors[fill] }]}>
+      <Icon name={icon} color={content} size={20} />
+      <View style={styles.content}>
+        <Text role={isAlert ? 'alert' : undefined} variant="bodySmall" style={styles.message}>
+          {message}
+        </Text>
+        {action && (
+          <Touchable accessibilityRole="button" hitSlop={spacing.md} onPress={action.onPress}>
+            <Text variant="label" color={tone === 'neutral' ? 'primary' : content}>
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    gap: 10,
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: 14,
+    paddingVertical: spacing.md,
+    borderRadius: radii.md,
+  },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+    rowGap: spacing.xs,
+  },
+  message: { flexShrink: 1 },
+});
