@@ -5,6 +5,8 @@ const UNTRANSPILED_PACKAGES = [
   '@react-navigation',
   '@shopify/flash-list',
   '@invertase',
+  'd3-',
+  'internmap',
   'expo',
   '@expo',
   'fast-check',
