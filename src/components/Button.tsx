@@ -58,7 +58,8 @@ export function Button({
   const graphic = icon ? <Icon name={icon} color={content} size={isCompact ? 18 : 22} /> : leading;
 
   return (
-    <Touchable accessibilityRole="button"
+    <Touchable
+      accessibilityRole="button"
       aria-label={accessibilityLabel}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}

@@ -43,7 +43,8 @@ export function IconButton({
   const { content, fill, border } = VARIANTS[variant];
 
   return (
-    <Touchable accessibilityRole="button"
+    <Touchable
+      accessibilityRole="button"
       aria-label={label}
       aria-busy={isPending}
       onPress={runAction}

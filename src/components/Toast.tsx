@@ -59,7 +59,8 @@ export function ToastOutlet(): ReactNode {
         {message}
       </Text>
       {action && (
-        <Touchable accessibilityRole="button"
+        <Touchable
+          accessibilityRole="button"
           onPress={() => {
             setToast(null);
             action.onPress();
