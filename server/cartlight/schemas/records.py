@@ -1,14 +1,37 @@
 """The synced records. A `…Fields` model is the payload of an upsert."""
 
 import datetime
-from typing import Literal
+from decimal import Decimal
+from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import AfterValidator, Field
 
-from cartlight.schemas.base import ApiModel, CurrencyCode, Timestamp
+from cartlight.barcodes import GTIN_PATTERN, has_valid_check_digit
+from cartlight.schemas.base import ApiModel, CurrencyCode, NonBlankText, Text, Timestamp
+
+MAX_NOTES_LENGTH = 2000
+MAX_TAGS_PER_PRODUCT = 100
+
+
+def validate_check_digit(barcode: str) -> str:
+    if not has_valid_check_digit(barcode):
+        raise ValueError("the check digit does not match")
+    return barcode
+
+
+def validate_minimum_price(price: str) -> str:
+    if Decimal(price) == 0:
+        raise ValueError("the minimum is 0.01")
+    return price
+
 
 Entity = Literal["product", "tag", "purchase", "profile"]
+DeletableEntity = Literal["product", "tag", "purchase"]
+Barcode = Annotated[str, Field(pattern=GTIN_PATTERN), AfterValidator(validate_check_digit)]
+Price = Annotated[
+    str, Field(pattern=r"^[0-9]{1,4}\.[0-9]{2}$"), AfterValidator(validate_minimum_price)
+]
 
 
 class Nutrition(ApiModel):
@@ -22,36 +45,36 @@ class Nutrition(ApiModel):
 
 
 class ProductFields(ApiModel):
-    barcode: str | None = None
-    name: str = Field(min_length=1, max_length=120)
-    brand: str | None = Field(None, max_length=80)
+    barcode: Barcode | None = None
+    name: NonBlankText = Field(min_length=1, max_length=120)
+    brand: Text | None = Field(None, max_length=80)
     image_key: UUID | None = None
-    image_url_remote: str | None = Field(None, max_length=2000)
+    image_url_remote: Text | None = Field(None, max_length=2000)
     rating: Literal["green", "yellow", "red"]
-    notes: str | None = Field(None, max_length=2000)
-    tag_ids: list[UUID] = Field([], max_length=100)
+    notes: Text | None = Field(None, max_length=MAX_NOTES_LENGTH)
+    tag_ids: list[UUID] = Field([], max_length=MAX_TAGS_PER_PRODUCT)
     lookup_status: Literal["pending", "found", "notFound", "dismissed"] | None = None
     off_fetched_at: Timestamp | None = None
     nutrition: Nutrition | None = None
     nutrition_basis: Literal["100g", "100ml", "prepared100g", "prepared100ml"] | None = None
-    ingredients_text: str | None = Field(None, max_length=10_000)
+    ingredients_text: Text | None = Field(None, max_length=10_000)
     is_organic: bool | None = None
-    package_quantity: str | None = Field(None, max_length=40)
+    package_quantity: Text | None = Field(None, max_length=40)
     created_at: Timestamp
 
 
 class TagFields(ApiModel):
-    name: str = Field(min_length=1, max_length=30)
+    name: NonBlankText = Field(min_length=1, max_length=30)
     created_at: Timestamp
 
 
 class PurchaseFields(ApiModel):
     product_id: UUID
-    store: str = Field(min_length=1, max_length=60)
-    price: str = Field(pattern=r"^[0-9]{1,4}\.[0-9]{2}$")
+    store: NonBlankText = Field(min_length=1, max_length=60)
+    price: Price
     currency: CurrencyCode
     date: datetime.date
-    quantity_label: str | None = Field(None, max_length=40)
+    quantity_label: Text | None = Field(None, max_length=40)
     created_at: Timestamp
 
 
