@@ -1,0 +1,4 @@
+export interface DeviceStatus {
+  isOnline: boolean;
+  isForeground: boolean;
+}
