@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { buildSampleCollection, expect, test } from './support';
+import { buildSampleRecords, expect, test } from './support';
 
 function sendRequest(page: Page, url: string) {
   return page.evaluate(
@@ -16,9 +16,15 @@ function sendRequest(page: Page, url: string) {
 }
 
 test('a created account holds the given records', async ({ createAccount }) => {
-  const account = await createAccount(buildSampleCollection(22));
+  const account = await createAccount(buildSampleRecords(22));
 
   expect((await account.pullRecords()).products).toHaveLength(22);
+});
+
+test('a created account holds the given profile', async ({ createAccount }) => {
+  const account = await createAccount({ profile: { currency: 'CHF' } });
+
+  expect((await account.pullRecords()).profile).toMatchObject({ currency: 'CHF' });
 });
 
 test('an offline device cannot reach the server, also after a restart', async ({

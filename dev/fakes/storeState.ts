@@ -17,7 +17,10 @@ export interface StoreState {
 /** A subscription to `planId` whose first period starts now. */
 export function buildSubscription(planId: PlanId): Subscription {
   const period = planId === 'yearly' ? 'year' : 'month';
-  return { productId: `premium_${planId}`, expiresAt: dayjs().add(1, period).toISOString() };
+  return {
+    productId: `app.cartlight.premium.${planId}`,
+    expiresAt: dayjs().add(1, period).toISOString(),
+  };
 }
 
 export function createMemoryStoreState(): StoreState {

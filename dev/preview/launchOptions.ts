@@ -1,5 +1,8 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 
+import type { Tokens } from '../../src/api/wireTypes';
+import { createDeviceDatabase, DEVICE_DATABASE_NAME } from '../../src/db/deviceDatabase';
+import { writeTokens } from '../../src/db/tokenStorage';
 import type { FakeState } from '../fakes/fakeControls';
 import { browserKeychain } from './browserServices';
 import { controls, settings, type PreviewSettings } from './previewState';
@@ -9,7 +12,7 @@ export interface LaunchOptions {
   controls: Partial<FakeState>;
   settings: Partial<PreviewSettings>;
   /** Starts the app signed in. */
-  session?: { accessToken: string; refreshToken: string; userId: string };
+  session?: Tokens;
 }
 
 export async function applyLaunchOptions(): Promise<void> {
@@ -22,8 +25,9 @@ export async function applyLaunchOptions(): Promise<void> {
   controls.setState(options.controls);
   settings.setState(options.settings);
   if (options.session) {
-    await browserKeychain.writeSecret(JSON.stringify(options.session));
-    // Without this key the app discards the secret as a leftover of an earlier install.
-    await createAsyncStorage('cartlight-device').setItem('accountId', options.session.userId);
+    await writeTokens(browserKeychain, options.session);
+    // Without the account id the app discards the secret as a leftover of an earlier install.
+    const deviceDatabase = createDeviceDatabase(createAsyncStorage(DEVICE_DATABASE_NAME));
+    await deviceDatabase.writeAccountId(options.session.userId);
   }
 }

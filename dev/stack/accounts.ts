@@ -1,12 +1,20 @@
 import { randomUUID } from 'node:crypto';
 
 import axios from 'axios';
-import { chunk } from 'es-toolkit';
+import { chunk, omit } from 'es-toolkit';
 
+import type { PullPage, Schemas, Tokens } from '../../src/api/wireTypes';
+import type {
+  Entity,
+  LiveRecord,
+  Product,
+  ProductChanges,
+  ProfileChanges,
+} from '../../src/db/records';
 import type { Endpoints } from '../endpoints';
 import { createHttpStoreState, type Subscription } from '../fakes/storeState';
-import type { Schemas, SeedRecords } from '../sample-data/records';
 import { createMailboxClient } from '../stand-ins/mailbox/client';
+import type { RecordLists } from '../testing/factories';
 
 const MAX_OPS_PER_PUSH = 500;
 
@@ -19,11 +27,13 @@ export interface Credentials {
 export interface Account extends Credentials {
   userId: string;
   /** Signs in again, for one more device. */
-  createSession(): Promise<Schemas['Tokens']>;
-  pushRecords(records: SeedRecords): Promise<void>;
+  createSession(): Promise<Tokens>;
+  pushRecords(records: RecordLists): Promise<void>;
+  updateProduct(product: Product, changes: ProductChanges): Promise<void>;
+  updateProfile(changes: ProfileChanges): Promise<void>;
   deleteRecord(entity: Schemas['Tombstone']['entity'], id: string): Promise<void>;
   /** The first page of the server's records. */
-  pullRecords(): Promise<Schemas['PullResponse']>;
+  pullRecords(): Promise<PullPage>;
   /** Sets the subscription of the user's default store account; null ends it. */
   setSubscription(subscription: Subscription | null): Promise<void>;
 }
@@ -52,17 +62,14 @@ export async function signInToAccount(
   return buildAccount(endpoints, credentials, await createSession(endpoints, credentials));
 }
 
-async function createSession(
-  { apiUrl }: Endpoints,
-  credentials: Credentials,
-): Promise<Schemas['Tokens']> {
+async function createSession({ apiUrl }: Endpoints, credentials: Credentials): Promise<Tokens> {
   return (await axios.post(`${apiUrl}/auth/email/login`, credentials)).data;
 }
 
 function buildAccount(
   endpoints: Endpoints,
   credentials: Credentials,
-  { accessToken, userId }: Schemas['Tokens'],
+  { accessToken, userId }: Tokens,
 ): Account {
   const client = axios.create({
     baseURL: endpoints.apiUrl,
@@ -77,54 +84,45 @@ function buildAccount(
     }
   }
 
+  async function pullRecords(): Promise<PullPage> {
+    return (await client.get('/sync/pull?since=0')).data;
+  }
+
   return {
     ...credentials,
     userId,
     createSession: () => createSession(endpoints, credentials),
-    pushRecords: (records) => pushOps(buildUpserts(records, userId)),
-    deleteRecord: (entity, id) => pushOps([{ ...buildOpHeader(entity, id), op: 'delete' }]),
-    pullRecords: async () => (await client.get('/sync/pull?since=0')).data,
+    pushRecords: ({ tags = [], products = [], purchases = [] }) =>
+      pushOps([
+        ...tags.map((tag) => buildUpsert('tag', tag)),
+        ...products.map((product) => buildUpsert('product', product)),
+        ...purchases.map((purchase) => buildUpsert('purchase', purchase)),
+      ]),
+    updateProduct: (product, changes) => pushOps([buildEdit('product', product, changes)]),
+    async updateProfile(changes) {
+      const { profile } = await pullRecords();
+      if (!profile) throw new Error(`The first pull page of user ${userId} has no profile`);
+      await pushOps([buildEdit('profile', profile, changes)]);
+    },
+    deleteRecord: (entity, id) => pushOps([buildDelete(entity, id)]),
+    pullRecords,
     setSubscription: (subscription) =>
       createHttpStoreState(endpoints.standInsUrl).setSubscription(userId, subscription),
   };
 }
 
-function buildUpserts(
-  { tags = [], products = [], purchases = [], profile }: SeedRecords,
-  userId: string,
-): object[] {
-  const ops = [
-    ...tags.map((tag) => buildUpsert('tag', tag)),
-    ...products.map((product) => buildUpsert('product', product)),
-    ...purchases.map((purchase) => buildUpsert('purchase', purchase)),
-  ];
-  if (profile) {
-    const record = {
-      id: userId,
-      language: 'system',
-      currency: 'EUR',
-      contributeOptIn: false,
-      ...profile,
-    };
-    ops.push({ ...buildUpsert('profile', record), changedFields: Object.keys(profile) });
-  }
-  return ops;
+function buildUpsert(entity: Entity, record: LiveRecord & { ownerId?: string }): object {
+  const payload = omit(record, ['id', 'ownerId', 'updatedAt']);
+  const { id: entityId, updatedAt } = record;
+  const changedFields = Object.keys(payload);
+  return { id: randomUUID(), op: 'upsert', entity, entityId, updatedAt, changedFields, payload };
 }
 
-function buildUpsert(entity: string, record: { id: string; updatedAt?: string }): object {
-  const { id, updatedAt, ...payload } = record;
-  return {
-    ...buildOpHeader(entity, id, updatedAt),
-    op: 'upsert',
-    changedFields: Object.keys(payload),
-    payload,
-  };
+function buildEdit(entity: Entity, record: LiveRecord, changes: object): object {
+  const editedRecord = { ...record, ...changes, updatedAt: new Date().toISOString() };
+  return { ...buildUpsert(entity, editedRecord), changedFields: Object.keys(changes) };
 }
 
-function buildOpHeader(
-  entity: string,
-  entityId: string,
-  updatedAt = new Date().toISOString(),
-): object {
-  return { id: randomUUID(), entity, entityId, updatedAt };
+function buildDelete(entity: Entity, entityId: string): object {
+  return { id: randomUUID(), op: 'delete', entity, entityId, updatedAt: new Date().toISOString() };
 }

@@ -3,7 +3,7 @@ import { zip } from 'es-toolkit';
 
 import type { Endpoints } from '../endpoints';
 import { buildSubscription } from '../fakes/storeState';
-import { buildCollection } from '../sample-data/buildCollection';
+import { buildSampleRecords } from '../sample-data/sampleRecords';
 import testCredentials from '../test-accounts.json';
 import { registerAccount, signInToAccount, type Account, type Credentials } from './accounts';
 
@@ -19,7 +19,7 @@ export async function seedTestAccounts(endpoints: Endpoints): Promise<void> {
     const account = await signInOrRegister(endpoints, credentials);
     const { products, tombstones } = await account.pullRecords();
     if (products.length === 0 && tombstones.length === 0) {
-      await account.pushRecords(buildCollection(endpoints.standInsUrl, productCount));
+      await account.pushRecords(buildSampleRecords(endpoints.standInsUrl, productCount));
     }
     if (isPremium) await account.setSubscription(buildSubscription('yearly'));
   }

@@ -7,19 +7,21 @@ import type { TFunction } from 'i18next';
 import type { FakeState } from '../../dev/fakes/fakeControls';
 import { buildSubscription } from '../../dev/fakes/storeState';
 import type { LaunchOptions } from '../../dev/preview/launchOptions';
-import type { SeedRecords } from '../../dev/sample-data/records';
 import { registerAccount, type Account } from '../../dev/stack/accounts';
 import { createMailboxClient, type MailboxClient } from '../../dev/stand-ins/mailbox/client';
 import {
   createOpenFoodFactsClient,
   type OpenFoodFactsClient,
 } from '../../dev/stand-ins/open-food-facts/client';
+import type { RecordLists } from '../../dev/testing/factories';
+import type { ProfileChanges } from '../../src/db/records';
 import { createI18n } from '../../src/i18n/createI18n';
 import { collectConsoleProblems } from './consoleProblems';
 import { createDevice, waitForLaunch, type Device } from './device';
 import { getEndpoints, type TestEndpoints } from './endpoints';
 
-export interface AccountContents extends SeedRecords {
+export interface AccountContents extends RecordLists {
+  profile?: ProfileChanges;
   isPremium?: boolean;
 }
 
@@ -80,10 +82,11 @@ export const test = base.extend<DisplayOptions & Fixtures>({
   },
 
   createAccount: ({ endpoints }, use) =>
-    use(async ({ isPremium, ...records } = {}) => {
+    use(async ({ profile, isPremium, ...records } = {}) => {
       const credentials = { email: generateEmail(), password: 'shopping-list-42' };
       const account = await registerAccount(endpoints, credentials);
       await account.pushRecords(records);
+      if (profile) await account.updateProfile(profile);
       if (isPremium) await account.setSubscription(buildSubscription('yearly'));
       return account;
     }),
