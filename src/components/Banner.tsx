@@ -8,25 +8,31 @@ import { type Tone, TONES } from './tones';
 import { Touchable } from './Touchable';
 import { useAnnouncement } from './useAnnouncement';
 
-interface BannerProps {
+export interface BannerProps {
   message: string;
   icon: IconName;
-  /** A `danger` banner is announced by screen readers. */
   tone?: Exclude<Tone, 'accent'>;
+  /** Has screen readers speak the message when it appears. The default for `danger`. */
+  isAnnounced?: boolean;
   action?: { label: string; onPress(): void };
 }
 
-export function Banner({ message, icon, tone = 'neutral', action }: BannerProps): ReactNode {
+export function Banner({
+  message,
+  icon,
+  tone = 'neutral',
+  isAnnounced = tone === 'danger',
+  action,
+}: BannerProps): ReactNode {
   const { colors } = useTheme();
   const { fill, content } = TONES[tone];
-  const isAlert = tone === 'danger';
-  useAnnouncement(isAlert ? message : null);
+  useAnnouncement(isAnnounced ? message : null);
 
   return (
     <View style={[styles.banner, { backgroundColor: colors[fill] }]}>
       <Icon name={icon} color={content} size={20} />
       <View style={styles.content}>
-        <Text role={isAlert ? 'alert' : undefined} variant="bodySmall" style={styles.message}>
+        <Text role={isAnnounced ? 'alert' : undefined} variant="bodySmall" style={styles.message}>
           {message}
         </Text>
         {action && (

@@ -4,7 +4,8 @@ import { TextInput, type TextInputInstance, type TextInputProps, View } from 're
 import { createStyles, radii, sizes, spacing, typography, useTheme } from '../theme';
 import { Field, type FieldProps } from './Field';
 import { Icon, type IconName } from './Icon';
-import { getMaxFontScale } from './Text';
+import { getMaxFontScale, Text } from './Text';
+import { Touchable } from './Touchable';
 
 export interface TextFieldProps
   extends Omit<TextInputProps, 'style'>, Pick<FieldProps, 'hint' | 'error' | 'style'> {
@@ -72,6 +73,32 @@ export function TextField({
   );
 }
 
+interface PickerFieldProps {
+  label: string;
+  value: string;
+  icon: IconName;
+  onPress(): void;
+}
+
+/** Looks like a text field, and opens a picker instead of the keyboard. */
+export function PickerField({ label, value, icon, onPress }: PickerFieldProps): ReactNode {
+  const styles = useStyles();
+
+  return (
+    <Field label={label}>
+      <Touchable
+        accessibilityRole="button"
+        aria-label={`${label}, ${value}`}
+        onPress={onPress}
+        style={styles.box}
+      >
+        <Text style={styles.pickerValue}>{value}</Text>
+        <Icon name={icon} color="textMuted" />
+      </Touchable>
+    </Field>
+  );
+}
+
 const useStyles = createStyles((colors) => ({
   box: {
     flexDirection: 'row',
@@ -100,4 +127,5 @@ const useStyles = createStyles((colors) => ({
   },
   amountInput: { fontSize: typography.amount.fontSize, fontWeight: typography.amount.fontWeight },
   multilineInput: { minHeight: 76, maxHeight: 132, textAlignVertical: 'top' },
+  pickerValue: { flex: 1, paddingVertical: spacing.md },
 }));

@@ -23,6 +23,7 @@ export const typography = {
   label: { fontSize: 14, lineHeight: 19, fontWeight: '600' },
   caption: { fontSize: 13, lineHeight: 18, fontWeight: '400' },
   badge: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
+  axis: { fontSize: 11, lineHeight: 14, fontWeight: '400' },
   eyebrow: {
     fontSize: 11,
     lineHeight: 15,
