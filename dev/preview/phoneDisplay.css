@@ -13,6 +13,11 @@ textarea:focus {
   visibility: hidden;
 }
 
+/* An inactive tab only lies behind the active one, where tests would count it as visible. */
+[aria-hidden='true'][style*='z-index: -1'] {
+  visibility: hidden;
+}
+
 .system-bars {
   --inset-top: 50px;
   --inset-bottom: 28px;
