@@ -1,46 +1,90 @@
-"""Domain errors and their `application/problem+json` responses (RFC 9457)."""
+"""The refusals that services raise."""
 
 from http import HTTPStatus
 
-from flask import Flask, Response
-from pydantic import ValidationError
-from werkzeug.exceptions import HTTPException
-
-from cartlight.schemas.problem import Problem
-
 
 class DomainError(Exception):
-    """A refusal by a service. Subclasses set `status` and the stable `code` that clients match."""
+    """Subclasses set the reply's `status` and the stable `code` that clients match."""
 
-    status = HTTPStatus.BAD_REQUEST
-    code = "bad_request"
-
-
-def build_problem_response(status: HTTPStatus, code: str, detail: str) -> Response:
-    problem = Problem(status=status, title=status.phrase, code=code, detail=detail)
-    return Response(problem.model_dump_json(), status, mimetype="application/problem+json")
+    status: HTTPStatus
+    code: str
 
 
-def describe_validation_error(error: ValidationError) -> str:
-    """Name the first invalid field and its cause, without the submitted value."""
-    first_error = error.errors(include_input=False)[0]
-    location = ".".join(str(part) for part in first_error["loc"]) or "body"
-    return f"{location}: {first_error['msg']}"
+class InvalidCredentialsError(DomainError):
+    status = HTTPStatus.UNAUTHORIZED
+    code = "invalid_credentials"
 
 
-def build_validation_response(error: ValidationError) -> Response:
-    return build_problem_response(
-        HTTPStatus.UNPROCESSABLE_ENTITY, "validation_failed", describe_validation_error(error)
-    )
+class InvalidCodeError(DomainError):
+    status = HTTPStatus.UNAUTHORIZED
+    code = "invalid_code"
 
 
-def register_error_handlers(app: Flask) -> None:
-    @app.errorhandler(DomainError)
-    def handle_domain_error(error: DomainError) -> Response:
-        return build_problem_response(error.status, error.code, str(error))
+class CodeExpiredError(DomainError):
+    status = HTTPStatus.UNAUTHORIZED
+    code = "code_expired"
 
-    @app.errorhandler(HTTPException)
-    def handle_http_error(error: HTTPException) -> Response:
-        status = HTTPStatus(error.code or HTTPStatus.INTERNAL_SERVER_ERROR)
-        code = error.name.lower().replace(" ", "_")
-        return build_problem_response(status, code, error.description or status.description)
+
+class CodeAttemptsExhaustedError(DomainError):
+    status = HTTPStatus.UNAUTHORIZED
+    code = "code_attempts_exhausted"
+
+
+class InvalidIdentityTokenError(DomainError):
+    status = HTTPStatus.UNAUTHORIZED
+    code = "invalid_identity_token"
+
+
+class InvalidTokenError(DomainError):
+    status = HTTPStatus.UNAUTHORIZED
+    code = "invalid_token"
+
+
+class InvalidRefreshTokenError(DomainError):
+    status = HTTPStatus.UNAUTHORIZED
+    code = "invalid_refresh_token"
+
+
+class AccountDeletedError(DomainError):
+    status = HTTPStatus.UNAUTHORIZED
+    code = "account_deleted"
+
+
+class OptInRequiredError(DomainError):
+    status = HTTPStatus.FORBIDDEN
+    code = "opt_in_required"
+
+
+class NotFoundError(DomainError):
+    status = HTTPStatus.NOT_FOUND
+    code = "not_found"
+
+
+class UnknownProductError(DomainError):
+    status = HTTPStatus.NOT_FOUND
+    code = "unknown_product"
+
+
+class AccountLimitReachedError(DomainError):
+    status = HTTPStatus.CONFLICT
+    code = "account_limit_reached"
+
+
+class ImageTooLargeError(DomainError):
+    status = HTTPStatus.REQUEST_ENTITY_TOO_LARGE
+    code = "image_too_large"
+
+
+class InvalidImageError(DomainError):
+    status = HTTPStatus.UNPROCESSABLE_ENTITY
+    code = "invalid_image"
+
+
+class BarcodeNotContributableError(DomainError):
+    status = HTTPStatus.UNPROCESSABLE_ENTITY
+    code = "barcode_not_contributable"
+
+
+class ServiceUnavailableError(DomainError):
+    status = HTTPStatus.SERVICE_UNAVAILABLE
+    code = "service_unavailable"

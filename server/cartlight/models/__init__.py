@@ -1,1 +1,1 @@
-"""Database tables."""
+"""Database tables. Rows that belong to a user are deleted with that user by foreign key."""
