@@ -27,6 +27,7 @@ module.exports = {
       modulePathIgnorePatterns: ['<rootDir>/server/'],
       setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
       setupFilesAfterEnv: ['<rootDir>/dev/testing/setupJest.ts'],
+      transform: { '\\.mjs$': 'babel-jest' },
       transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
     },
     '<rootDir>/dev/integration/jest.config.js',
