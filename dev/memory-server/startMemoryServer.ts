@@ -3,7 +3,7 @@ import { createServer, STATUS_CODES } from 'node:http';
 import express, { type ErrorRequestHandler } from 'express';
 import { Server as SocketServer } from 'socket.io';
 
-import { listenOnLoopback } from '../testing/listenOnLoopback';
+import { listenOnPort, LOOPBACK_HOST } from '../stack/ports';
 import { createAccountRoutes } from './accountRoutes';
 import { createAuthRoutes } from './authRoutes';
 import { ProblemError } from './ProblemError';
@@ -44,7 +44,7 @@ export async function startMemoryServer(): Promise<MemoryServer> {
     .use(sendProblem);
 
   return {
-    url: await listenOnLoopback(httpServer),
+    url: `http://${LOOPBACK_HOST}:${await listenOnPort(httpServer)}`,
     users,
     codesByEmail,
     emitChanged: (user) => void sockets.to(user.id).emit('changed'),

@@ -9,7 +9,7 @@ import { connect } from 'node:net';
 import { type Duplex, pipeline } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 
-import { listenOnLoopback } from './listenOnLoopback';
+import { closeHttpServer, listenOnPort, LOOPBACK_HOST } from '../stack/ports';
 
 export interface Reply {
   status: number;
@@ -84,7 +84,7 @@ export async function startFaultProxy(serverUrl: string): Promise<FaultProxy> {
   }
 
   return {
-    url: await listenOnLoopback(server),
+    url: `http://${LOOPBACK_HOST}:${await listenOnPort(server)}`,
     interceptRoute(routePrefix, interceptor) {
       const rule = { routePrefix, interceptor };
       rules.add(rule);
@@ -97,8 +97,7 @@ export async function startFaultProxy(serverUrl: string): Promise<FaultProxy> {
     blockSockets,
     async stop() {
       blockSockets();
-      server.close().closeAllConnections();
-      await once(server, 'close');
+      await closeHttpServer(server);
     },
   };
 }

@@ -1,6 +1,9 @@
 import type { SyncOp } from '../../src/api/wireTypes';
 import type { FaultProxy, Interceptor, RecordedRequest } from './faultProxy';
 
+export const PUSH_ROUTE = 'POST /sync/push';
+export const PULL_ROUTE = 'GET /sync/pull';
+
 export const dropRequest: Interceptor = async () => null;
 
 /** The server handles the request, but the device never learns that. */
@@ -39,6 +42,11 @@ export function holdNextReply(network: FaultProxy, routePrefix: string): HeldRep
     return reply;
   });
   return { whenHeld: held.promise, release: () => released.resolve(undefined) };
+}
+
+/** The ops of each push that the device has sent. */
+export function listPushedBatches(network: FaultProxy): SyncOp[][] {
+  return network.listRequests(PUSH_ROUTE).map(parsePushedOps);
 }
 
 export function parsePushedOps(request: RecordedRequest): SyncOp[] {

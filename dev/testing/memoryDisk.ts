@@ -47,7 +47,9 @@ export function createMemoryDisk(): MemoryDisk {
   return disk;
 }
 
+export class InjectedStorageError extends Error {}
+
 /** A `beforeWrite` hook that fails every write. */
 export function failWrite(): never {
-  throw new Error('Injected storage failure.');
+  throw new InjectedStorageError('The test made this write fail.');
 }

@@ -1,23 +1,16 @@
-import type { RuntimeEnvironment } from '../../src/runtime/environment';
 import { type MemoryServer, startMemoryServer } from '../memory-server/startMemoryServer';
 import type { User } from '../memory-server/userRegistry';
+import { connectDevice, type ConnectedDevice } from './connectDevice';
 import type { RecordLists } from './factories';
-import { type FaultProxy, startFaultProxy } from './faultProxy';
 import { seedUser } from './seedUser';
 import { stopAfterTest } from './stopAfterTest';
-import { createTestDevice, type TestDevice } from './testDevice';
+import type { EnvironmentOverrides } from './testDevice';
 
-interface ConnectedDevice {
-  device: TestDevice;
-  /** Has recorded no request yet. */
-  network: FaultProxy;
-}
-
-export interface TestAccount extends ConnectedDevice {
+export interface TestAccount extends Pick<ConnectedDevice, 'device' | 'network'> {
   server: MemoryServer;
   user: User;
   /** Signs another device in to the same account. */
-  addDevice(overrides?: Partial<RuntimeEnvironment>): Promise<ConnectedDevice>;
+  addDevice(overrides?: EnvironmentOverrides): Promise<ConnectedDevice>;
 }
 
 /** Starts a memory server that holds `records`, and one device that has synced them. */
@@ -26,13 +19,11 @@ export async function startTestAccount(records: RecordLists = {}): Promise<TestA
   const user = server.users.findOrCreateUser('shopper@example.com');
   seedUser(user, records);
 
-  async function addDevice(overrides?: Partial<RuntimeEnvironment>): Promise<ConnectedDevice> {
-    const network = stopAfterTest(await startFaultProxy(server.url));
-    const device = stopAfterTest(createTestDevice(network.url, overrides));
-    await device.signIn(server.users.createSession(user));
-    network.clearRequests();
-    return { device, network };
+  async function addDevice(overrides?: EnvironmentOverrides): Promise<ConnectedDevice> {
+    const tokens = server.users.createSession(user);
+    return stopAfterTest(await connectDevice(server.url, tokens, overrides));
   }
 
-  return { server, user, addDevice, ...(await addDevice()) };
+  const { device, network } = await addDevice();
+  return { server, user, device, network, addDevice };
 }

@@ -7,6 +7,7 @@ import type { Account } from '../../src/runtime/openAccount';
 import type { SessionStatus } from '../../src/runtime/session';
 import type { CollectionActions } from '../../src/store/collectionActions';
 import type { CollectionState } from '../../src/store/collectionState';
+import { MAX_ATTEMPTS } from '../../src/sync/attempts';
 import type { SyncState } from '../../src/sync/syncEngine';
 import { buildAppConfig } from '../endpoints';
 import { createFakeBilling, type FakeBilling } from '../fakes/fakeBilling';
@@ -17,6 +18,8 @@ import { createFakeKeychain } from '../fakes/fakeKeychain';
 import { createMemoryStoreState } from '../fakes/storeState';
 import { createManualClock, type ManualClock } from './manualClock';
 import { createMemoryDisk, type MemoryDisk } from './memoryDisk';
+
+export type EnvironmentOverrides = Partial<Omit<RuntimeEnvironment, 'services'>>;
 
 /** The app's real runtime without screens. It starts in the background, so it has no socket. */
 export interface TestDevice {
@@ -37,15 +40,16 @@ export interface TestDevice {
   signIn(tokens: Tokens): Promise<void>;
   /** Waits for one attempt at the records, then for one at the images. */
   syncNow(): Promise<void>;
+  /** Goes online and waits for the sync that this starts. */
+  reconnect(): Promise<void>;
+  /** Syncs often enough that whatever fails each time is marked as failed. */
+  exhaustAttempts(): Promise<void>;
   /** Replaces the runtime with a new one on the same disk and keychain. */
   restart(): Promise<void>;
   stop(): Promise<void>;
 }
 
-export function createTestDevice(
-  apiUrl: string,
-  overrides: Partial<Omit<RuntimeEnvironment, 'services'>> = {},
-): TestDevice {
+export function createTestDevice(apiUrl: string, overrides: EnvironmentOverrides = {}): TestDevice {
   const controls = createFakeControls();
   const foreground = createStore<boolean>(() => false);
   const keychain = createFakeKeychain();
@@ -112,6 +116,13 @@ export function createTestDevice(
       const { sync, uploadImages } = device.account;
       await sync.getState().syncNow();
       await uploadImages();
+    },
+    reconnect() {
+      device.setOnline(true);
+      return device.syncNow();
+    },
+    async exhaustAttempts() {
+      for (let attempt = 0; attempt < MAX_ATTEMPTS; attempt++) await device.syncNow();
     },
     async restart() {
       await runtime.stop();

@@ -16,6 +16,15 @@ const ENTITLEMENT_KEY = 'entitlement/current';
 // SQLite on older Android versions binds at most 999 variables in a statement.
 const MAX_KEYS_PER_CALL = 900;
 
+// One field tells a row from foreign JSON. Validating whole rows would multiply the launch time.
+const REQUIRED_FIELDS: Record<string, string> = {
+  op: 'op',
+  upload: 'imageKey',
+  checkpoint: 'cursor',
+  contribution: 'status',
+  entitlement: 'checkedAt',
+};
+
 export interface Checkpoint {
   cursor: number;
   /** When a pull last reached its final page. */
@@ -73,11 +82,12 @@ export function createAccountDatabase(storage: AsyncStorage): AccountDatabase {
       const texts = await storage.getMany(keys);
       for (const key of keys) {
         const separatorIndex = key.indexOf('/');
-        const table = tables[key.slice(0, separatorIndex)];
+        const tableName = key.slice(0, separatorIndex);
+        const table = tables[tableName];
         if (!table) continue;
         const row = parseJson(texts[key]);
         if (row === null) removedKeys.push(key);
-        else if (typeof row === 'object') table.set(key.slice(separatorIndex + 1), row);
+        else if (isRowOfTable(row, tableName)) table.set(key.slice(separatorIndex + 1), row);
         else unreadableKeys.push(key);
       }
     }
@@ -129,6 +139,11 @@ export function createAccountDatabase(storage: AsyncStorage): AccountDatabase {
   }
 
   return { loadData, commit };
+}
+
+function isRowOfTable(row: unknown, tableName: string): boolean {
+  const requiredField = REQUIRED_FIELDS[tableName] ?? 'updatedAt';
+  return typeof row === 'object' && row !== null && requiredField in row;
 }
 
 function getOutboxKey(entry: OutboxEntry): string {
