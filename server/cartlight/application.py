@@ -6,6 +6,7 @@ from flask import Flask
 from flask_cors import CORS
 from werkzeug.middleware.proxy_fix import ProxyFix
 
+from cartlight.commands import delete_account
 from cartlight.config import REDIS_OPTIONS, Settings
 from cartlight.extensions import db, limiter, mail, migrate, socketio
 from cartlight.routes import create_api
@@ -32,6 +33,7 @@ def create_app(settings: Settings | None = None) -> Flask:
         },
         RATELIMIT_STORAGE_URI=str(settings.redis_url),
         RATELIMIT_STORAGE_OPTIONS=REDIS_OPTIONS,
+        RATELIMIT_STRATEGY="moving-window",
         MAIL_SERVER=settings.mail_server,
         MAIL_PORT=settings.mail_port,
         MAIL_USE_TLS=settings.mail_use_tls,
@@ -46,6 +48,7 @@ def create_app(settings: Settings | None = None) -> Flask:
     mail.init_app(app)
     CORS(app, origins=settings.cors_origins, expose_headers=["Retry-After"], max_age=3600)
     app.extensions["celery"] = create_celery_app(app, settings)
+    app.cli.add_command(delete_account)
 
     socketio.init_app(  # type: ignore[call-arg]
         app,

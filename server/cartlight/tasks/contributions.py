@@ -13,13 +13,14 @@ logger = logging.getLogger(__name__)
 
 # Open Food Facts bans an IP address that reads more products than this.
 READ_LIMIT = limits.parse("15 per minute")
+READ_LIMIT_KEY = "open-food-facts"
 # The user watches the status and can retry, so failing soon is better than trying long.
 MAX_RETRIES = 2
 
 
 @shared_task(max_retries=MAX_RETRIES, default_retry_delay=2)
 def send_contribution(owner_id: UUID, contribution_id: UUID) -> None:
-    if not limiter.limiter.hit(READ_LIMIT, "open-food-facts"):
+    if not limiter.limiter.hit(READ_LIMIT, READ_LIMIT_KEY):
         send_contribution.apply_async((owner_id, contribution_id), countdown=30)
         return
     try:

@@ -60,3 +60,7 @@ def find_tables_containing(database, text):
         for table in list_tables(database)
         if database.execute(query.format(sql.Identifier(table)), [text]).rowcount
     }
+
+
+def list_non_empty_tables(database):
+    return find_tables_containing(database, "")

@@ -47,6 +47,11 @@ class Device:
     def get_image(self, image_key):
         return self.request("GET", f"/media/{image_key}")
 
+    def contribute_product(self, product, **fields):
+        defaults = {"id": create_id(), "language": "de", "includeImage": True}
+        body = defaults | {"productId": product["entityId"]} | fields
+        return self.request("POST", "/contributions", json=body)
+
 
 def get_problem(response):
     """Return the status and the code of a problem+json response."""

@@ -49,3 +49,13 @@ def post_identity_token(client, provider, token, **fields):
 
 def sign_in_with_provider(client, provider, **claims):
     return post_identity_token(client, provider, sign_claims(build_claims(provider, **claims)))
+
+
+def sign_in_with_apple_grant(client, httpserver, **claims):
+    """Sign in with an authorization code, for which Apple returns a revocable refresh token."""
+    publish_keys(httpserver, SIGNING_KEY)
+    token_reply = {"refresh_token": "apple-refresh-token"}
+    httpserver.expect_request("/apple/auth/token").respond_with_json(token_reply)
+    httpserver.expect_request("/apple/auth/revoke").respond_with_data("")
+    token = sign_claims(build_claims("apple", **claims))
+    return post_identity_token(client, "apple", token, authorizationCode="authorization-code")

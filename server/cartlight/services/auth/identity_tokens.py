@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 from functools import cache
+from json import JSONDecodeError
 from typing import Literal
 
 import joserfc.jwt
@@ -19,6 +20,7 @@ from cartlight.services.auth.hashing import compute_sha256
 GOOGLE_ISSUERS = ["https://accounts.google.com", "accounts.google.com"]
 APPLE_ISSUER = "https://appleid.apple.com"
 CLOCK_LEEWAY_SECONDS = 60
+JWKS_REFETCH_INTERVAL_SECONDS = 5
 
 
 @dataclass(frozen=True)
@@ -58,7 +60,9 @@ def verify_apple_token(token: str, raw_nonce: str) -> VerifiedIdentity:
 @cache
 def get_jwks_client(jwks_url: str) -> jwt.PyJWKClient:
     """Return the process's client, which caches the key set and refetches on an unknown `kid`."""
-    return jwt.PyJWKClient(jwks_url, lifespan=3600, timeout=5, cooldown_duration=5)
+    return jwt.PyJWKClient(
+        jwks_url, lifespan=3600, timeout=5, cooldown_duration=JWKS_REFETCH_INTERVAL_SECONDS
+    )
 
 
 def verify_id_token(
@@ -79,7 +83,7 @@ def verify_id_token(
             params={"nonce": nonce},
         )
         claims.validate(leeway=CLOCK_LEEWAY_SECONDS)
-    except jwt.PyJWKClientConnectionError as error:
+    except (jwt.PyJWKClientConnectionError, ConnectionError, JSONDecodeError) as error:
         raise ServiceUnavailableError(f"The key set of {issuers[0]} is unreachable") from error
     except (jwt.PyJWTError, JoseError) as error:
         raise InvalidIdentityTokenError(f"Verification failed: {type(error).__name__}") from error

@@ -35,6 +35,7 @@ def mark_addressed_records(working_set: WorkingSet, op: SyncOp) -> None:
 
 
 def apply_edit(working_set: WorkingSet, key: RecordKey, edit: Edit) -> None:
+    working_set.track_image(edit.fields)
     current = working_set.get_record(key)
     record = resolve_references(working_set, key.entity, resolve_upsert(current, edit))
     if isinstance(record, DeletedRecord):

@@ -53,7 +53,7 @@ def apply_batch(user_id: UUID, received_ops: Sequence[SyncOp | InvalidOp]) -> Pu
 
     save_changes(user, working_set.changes)
     save_applied_op_ids(user_id, applied_op_ids - replayed_op_ids)
-    return PushOutcome(results, bool(working_set.changes), working_set.released_image_keys)
+    return PushOutcome(results, bool(working_set.changes), working_set.find_released_image_keys())
 
 
 def read_server_time() -> int:

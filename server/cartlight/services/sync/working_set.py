@@ -1,6 +1,6 @@
 from collections import Counter, defaultdict
 from collections.abc import Mapping, Set
-from typing import NamedTuple
+from typing import Any, NamedTuple
 from uuid import UUID
 
 from cartlight.schemas.records import Entity
@@ -34,8 +34,7 @@ class WorkingSet:
         self.deleted_image_keys = deleted_image_keys
         # The records that take a new revision, in the order of their first change.
         self.changes: dict[RecordKey, Record] = {}
-        # Images that a product had at some point of the push and no longer has.
-        self.released_image_keys: set[UUID] = set()
+        self._seen_image_keys: set[UUID] = set()
         self._records = dict(records)
         self._unique_index: dict[tuple[Entity, str | None], Entry] = {}
         self._dependents: defaultdict[RecordKey, dict[RecordKey, LiveRecord]] = defaultdict(dict)
@@ -76,18 +75,26 @@ class WorkingSet:
         """Return the purchases of a product, or the products with a tag."""
         return list(self._dependents[key].items())
 
+    def track_image(self, fields: Mapping[str, Any]) -> None:
+        if image_key := fields.get("image_key"):
+            self._seen_image_keys.add(image_key)
+
+    def find_released_image_keys(self) -> set[UUID]:
+        """Return the images that a record or an edit had, and that no loaded record has now."""
+        live_records = [
+            record for record in self._records.values() if isinstance(record, LiveRecord)
+        ]
+        return self._seen_image_keys - {record.fields.get("image_key") for record in live_records}
+
     def _add_to_indexes(self, key: RecordKey, record: LiveRecord) -> None:
         unique_key = compute_unique_key(key.entity, record.fields)
         if unique_key is not None:
             self._unique_index[key.entity, unique_key] = Entry(key, record)
         for reference in list_references(key.entity, record):
             self._dependents[reference][key] = record
-        if image_key := record.fields.get("image_key"):
-            self.released_image_keys.discard(image_key)
+        self.track_image(record.fields)
 
     def _remove_from_indexes(self, key: RecordKey, record: LiveRecord) -> None:
         self._unique_index.pop((key.entity, compute_unique_key(key.entity, record.fields)), None)
         for reference in list_references(key.entity, record):
             self._dependents[reference].pop(key, None)
-        if image_key := record.fields.get("image_key"):
-            self.released_image_keys.add(image_key)
