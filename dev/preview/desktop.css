@@ -1,7 +1,7 @@
 .desktop {
   display: flex;
   flex: 1;
-  gap: 48px;
+  gap: 32px;
   align-items: center;
   justify-content: center;
   color-scheme: light dark;
@@ -20,7 +20,7 @@
 
 .desktop aside {
   box-sizing: border-box;
-  width: 330px;
+  width: 346px;
   max-height: calc(100vh - 24px);
   padding: 20px;
   overflow-y: auto;
@@ -53,9 +53,9 @@
   font-weight: 600;
 }
 
-.desktop :is(select, button, input[type='text']) {
+.desktop :where(select, button, input[type='text']) {
   box-sizing: border-box;
-  width: 170px;
+  width: 186px;
   height: 30px;
   padding: 0 8px;
   border: 1px solid #8a8c84;

@@ -31,7 +31,7 @@ function startDevStack(): Promise<Stack> {
 
     const hostType = host === LOOPBACK_HOST ? 'localhost' : 'lan';
     const metro = startExpoCommand(
-      ['start', '--dev-client', `--host=${hostType}`, `--port=${DEV_PORTS.metro}`],
+      ['start', `--host=${hostType}`, `--port=${DEV_PORTS.metro}`],
       process.stdout,
     );
     addCleanup(metro.stop);
@@ -61,7 +61,7 @@ ${accountLines.join('\n')}
 }
 
 async function runDev(): Promise<void> {
-  // The listeners stay, because npm and tsx each forward the terminal's signal once more.
+  // The listeners stay, because npm forwards the terminal's signal a second time.
   const stopRequested = new Promise((resolve) => {
     for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, resolve);
   });
