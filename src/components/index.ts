@@ -16,6 +16,7 @@ export * from './ListGroup';
 export * from './ListRow';
 export * from './Logo';
 export * from './OptionSheet';
+export * from './Overlay';
 export * from './Portal';
 export * from './Screen';
 export * from './SearchField';

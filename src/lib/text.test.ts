@@ -25,6 +25,10 @@ describe('normalizeText', () => {
     expect(normalizeText(' good 🧀\ncheap ')).toBe('good 🧀\ncheap');
   });
 
+  it('treats U+0085 as white space', () => {
+    expect(normalizeText('\u0085')).toBe('');
+  });
+
   it('removes NUL and lone surrogates', () => {
     expect(normalizeText('a\0b\ud83ec')).toBe('abc');
   });

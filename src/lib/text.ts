@@ -15,7 +15,8 @@ function removeUnstorableCharacters(text: string): string {
 
 /** Normalises the input of a multi-line field. Line breaks are kept. */
 export function normalizeText(text: string): string {
-  return removeUnstorableCharacters(text).normalize('NFC').trim();
+  // U+0085 is a line break that the server counts as white space and `trim` does not.
+  return removeUnstorableCharacters(text).replaceAll('\u0085', '\n').normalize('NFC').trim();
 }
 
 /** Normalises the input of a single-line field. Each run of white space becomes one space. */
