@@ -1,5 +1,11 @@
 module.exports = {
   displayName: 'integration',
   rootDir: '../..',
+  roots: ['<rootDir>/dev/integration'],
+  testEnvironment: 'node',
   testMatch: ['<rootDir>/dev/integration/**/*.test.ts'],
+  globalSetup: '<rootDir>/dev/integration/globalSetup.ts',
+  globalTeardown: '<rootDir>/dev/integration/globalTeardown.ts',
+  // These packages publish only ES modules.
+  transformIgnorePatterns: ['node_modules/(?!fast-check|pure-rand|uuid)'],
 };

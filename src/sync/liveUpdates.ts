@@ -2,7 +2,7 @@ import { io } from 'socket.io-client';
 
 import { type AccountScope, addCleanup } from '../store/accountScope';
 
-export const POLL_INTERVAL_MS = 30_000;
+const POLL_INTERVAL_MS = 30_000;
 
 interface LiveUpdatesOptions {
   apiUrl: string;

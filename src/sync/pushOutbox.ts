@@ -10,7 +10,7 @@ import {
 } from './attempts';
 import { isOnline, type SyncContext } from './syncContext';
 
-const MAX_BATCH_OPS = 500;
+export const MAX_BATCH_OPS = 500;
 // At most 3 MB in UTF-8: below the server's 8 MB, and small enough for a weak connection.
 const MAX_BATCH_CHARACTERS = 1_000_000;
 

@@ -1,0 +1,3 @@
+export default function stopFlaskStack(): Promise<void> {
+  return globalThis.integrationStack.stop();
+}
