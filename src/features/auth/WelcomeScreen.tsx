@@ -1,7 +1,0 @@
-import type { ReactNode } from 'react';
-
-import { Screen } from '../../components';
-
-export function WelcomeScreen(): ReactNode {
-  return <Screen>{null}</Screen>;
-}

@@ -1,0 +1,86 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Svg } from 'react-native-svg';
+
+import { Text } from '../../../components';
+import { createStyles, radii, shadows, spacing } from '../../../theme';
+import { RatingIcon } from '../../rating/RatingIcon';
+import { BagArtwork, CartonArtwork, JarArtwork } from './PackageArtwork';
+
+const CARDS = [
+  { name: 'oatDrink', brand: 'Nordhafer', rating: 'green', tilt: '-3deg', Artwork: CartonArtwork },
+  { name: 'pesto', brand: 'Casa Verde', rating: 'yellow', tilt: '2deg', Artwork: JarArtwork },
+  { name: 'crisps', brand: 'Knusper', rating: 'red', tilt: '-2deg', Artwork: BagArtwork },
+] as const;
+
+const ARTWORK_SIZE = 58;
+/** The height of the cards at scale 1, with their margins. */
+const FULL_HEIGHT = 290;
+const MIN_LEGIBLE_SCALE = 0.5;
+
+/** Three rated products. It shrinks to the height that the screen has left, or stays empty. */
+export function WelcomeIllustration(): ReactNode {
+  const styles = useStyles();
+  const [availableHeight, setAvailableHeight] = useState(0);
+  const scale = Math.min(1, availableHeight / FULL_HEIGHT);
+
+  return (
+    <View
+      aria-hidden
+      onLayout={(event) => setAvailableHeight(event.nativeEvent.layout.height)}
+      style={styles.frame}
+    >
+      {scale >= MIN_LEGIBLE_SCALE && (
+        <View style={[styles.cards, { transform: [{ scale }] }]}>
+          {CARDS.map((card) => (
+            <ProductCard key={card.name} {...card} />
+          ))}
+        </View>
+      )}
+    </View>
+  );
+}
+
+function ProductCard({ name, brand, rating, tilt, Artwork }: (typeof CARDS)[number]): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+
+  return (
+    <View style={[styles.card, { transform: [{ rotate: tilt }] }]}>
+      <View style={styles.artwork}>
+        <Svg width={ARTWORK_SIZE} height={ARTWORK_SIZE} viewBox="0 0 100 100">
+          <Artwork />
+        </Svg>
+      </View>
+      <View style={styles.title}>
+        <Text variant="eyebrow" color="textMuted" numberOfLines={1} maxFontSizeMultiplier={1}>
+          {brand}
+        </Text>
+        <Text variant="rowTitle" numberOfLines={1} maxFontSizeMultiplier={1}>
+          {t(`auth.welcome.products.${name}`)}
+        </Text>
+      </View>
+      <RatingIcon rating={rating} size={36} />
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  frame: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', minHeight: spacing.sm },
+  cards: { position: 'absolute', gap: spacing.sm, width: '94%', maxWidth: 360 },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: 10,
+    paddingEnd: spacing.lg,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radii.lg,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.floating,
+  },
+  artwork: { borderRadius: radii.md, backgroundColor: colors.imageBackground },
+  title: { flex: 1 },
+}));
