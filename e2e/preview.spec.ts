@@ -27,6 +27,24 @@ test('a created account holds the given profile', async ({ createAccount }) => {
   expect((await account.pullRecords()).profile).toMatchObject({ currency: 'CHF' });
 });
 
+test('a device that opens signed in stays so after a restart', async ({ openApp }) => {
+  const { page, restartApp } = await openApp();
+
+  await restartApp();
+
+  await expect(page.getByRole('tab', { name: 'Settings' })).toBeVisible();
+});
+
+test('resuming the app triggers its foreground work', async ({ openApp }) => {
+  const { page, account, resumeApp } = await openApp();
+  await page.waitForLoadState('networkidle');
+  const storeRequest = page.waitForRequest('**/store-accounts/*');
+
+  await resumeApp();
+
+  expect((await storeRequest).url()).toContain(account.userId);
+});
+
 test('an offline device cannot reach the server, also after a restart', async ({
   openDevice,
   endpoints,

@@ -6,6 +6,8 @@ import { buildScannedCode, type FakeState } from '../../dev/fakes/fakeControls';
 import type { Symbology } from '../../src/services/camera';
 import type { TextFile } from '../../src/services/sharing';
 
+const LAUNCH_TIMEOUT_MS = 45_000;
+
 /** One phone: a page in a browser context of its own, and the controls of its fake services. */
 export interface Device {
   page: Page;
@@ -26,7 +28,19 @@ export interface Device {
 }
 
 export async function waitForLaunch(page: Page): Promise<void> {
-  await page.locator('#root > div').first().waitFor({ state: 'attached' });
+  await page
+    .locator('#root > div')
+    .first()
+    .waitFor({ state: 'attached', timeout: LAUNCH_TIMEOUT_MS });
+}
+
+/** Waits until the app has received the last page of a pull. */
+export async function waitForPull(page: Page): Promise<void> {
+  await page.waitForResponse(
+    async (response) =>
+      response.url().includes('/sync/pull') && response.ok() && !(await response.json()).hasMore,
+    { timeout: LAUNCH_TIMEOUT_MS },
+  );
 }
 
 export function createDevice(page: Page): Device {

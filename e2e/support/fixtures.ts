@@ -1,7 +1,7 @@
 /* eslint-disable no-empty-pattern -- Playwright reads a fixture's dependencies from its pattern. */
 import { randomBytes } from 'node:crypto';
 
-import { test as base, expect, type BrowserContextOptions } from '@playwright/test';
+import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
 import type { FakeState } from '../../dev/fakes/fakeControls';
@@ -17,7 +17,7 @@ import type { RecordLists } from '../../dev/testing/factories';
 import type { ProfileChanges } from '../../src/db/records';
 import { createI18n } from '../../src/i18n/createI18n';
 import { collectConsoleProblems } from './consoleProblems';
-import { createDevice, waitForLaunch, type Device } from './device';
+import { createDevice, waitForLaunch, waitForPull, type Device } from './device';
 import { getEndpoints, type TestEndpoints } from './endpoints';
 
 export interface AccountContents extends RecordLists {
@@ -28,6 +28,10 @@ export interface AccountContents extends RecordLists {
 export interface DeviceOptions extends BrowserContextOptions {
   /** The state of the fake services at launch. */
   controls?: Partial<FakeState>;
+  /** Runs before the app loads, for example to delay requests with `page.route`. */
+  beforeLaunch?(page: Page): Promise<unknown>;
+  /** Waits for the first pull. Defaults to true for a device that is signed in and online. */
+  waitForSync?: boolean;
 }
 
 export interface DisplayOptions {
@@ -92,7 +96,7 @@ export const test = base.extend<DisplayOptions & Fixtures>({
     }),
 
   openDevice: ({ browser, endpoints, devices, consoleProblems, textScale, hasSystemBars }, use) =>
-    use(async (account, { controls = {}, ...contextOptions } = {}) => {
+    use(async (account, { controls = {}, beforeLaunch, waitForSync, ...contextOptions } = {}) => {
       const context = await browser.newContext(contextOptions);
       collectConsoleProblems(context, consoleProblems);
       const device = createDevice(await context.newPage());
@@ -104,7 +108,12 @@ export const test = base.extend<DisplayOptions & Fixtures>({
         session: await account?.createSession(),
       };
       const query = new URLSearchParams({ launch: JSON.stringify(launchOptions) });
-      await device.page.goto(`${endpoints.previewUrl}/?${query}`);
+      const expectsPull = waitForSync ?? (account && controls.isOnline !== false);
+      await beforeLaunch?.(device.page);
+      await Promise.all([
+        expectsPull && waitForPull(device.page),
+        device.page.goto(`${endpoints.previewUrl}/?${query}`),
+      ]);
       await waitForLaunch(device.page);
       return device;
     }),
