@@ -1,0 +1,51 @@
+import type { Preferences } from '../../../db/deviceDatabase';
+import type { Rating } from '../../../db/records';
+import type { ListEntry } from './listEntry';
+import { compareKeys, toSortKey } from './nameOrder';
+
+export type SortOrder = Preferences['sortOrder'];
+
+const RATING_RANKS: Record<Rating, number> = { green: 0, yellow: 1, red: 2 };
+
+// The id breaks ties, so that the order is the same on every device and after every edit.
+const COMPARATORS: Record<SortOrder, (first: ListEntry, second: ListEntry) => number> = {
+  updated: (first, second) =>
+    compareKeys(second.product.updatedAt, first.product.updatedAt) ||
+    compareKeys(first.product.id, second.product.id),
+  name: compareNames,
+  rating: (first, second) =>
+    RATING_RANKS[first.product.rating] - RATING_RANKS[second.product.rating] ||
+    compareNames(first, second),
+};
+
+function compareNames(first: ListEntry, second: ListEntry): number {
+  first.nameKey ??= toSortKey(first.product.name);
+  second.nameKey ??= toSortKey(second.product.name);
+  return (
+    compareKeys(first.nameKey, second.nameKey) || compareKeys(first.product.id, second.product.id)
+  );
+}
+
+/** Merges `newEntries` into `sortedEntries`, which are in `sortOrder` already. */
+export function mergeEntries(
+  sortedEntries: readonly ListEntry[],
+  newEntries: readonly ListEntry[],
+  sortOrder: SortOrder,
+): ListEntry[] {
+  const compareEntries = COMPARATORS[sortOrder];
+  const pendingEntries = sortEntries(newEntries, sortOrder).reverse();
+  const mergedEntries: ListEntry[] = [];
+  let pendingEntry = pendingEntries.pop();
+  sortedEntries.forEach((entry) => {
+    while (pendingEntry && compareEntries(pendingEntry, entry) < 0) {
+      mergedEntries.push(pendingEntry);
+      pendingEntry = pendingEntries.pop();
+    }
+    mergedEntries.push(entry);
+  });
+  return mergedEntries.concat(pendingEntry ?? [], pendingEntries.reverse());
+}
+
+export function sortEntries(entries: readonly ListEntry[], sortOrder: SortOrder): ListEntry[] {
+  return [...entries].sort(COMPARATORS[sortOrder]);
+}
