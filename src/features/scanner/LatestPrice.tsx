@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '../../components';
+import { spacing } from '../../theme';
+import { usePurchaseFormat } from '../purchases/usePurchaseFormat';
+import { usePurchases } from '../purchases/usePurchases';
+
+/** What the user last paid, where and when. Nothing for a product without purchases. */
+export function LatestPrice({ productId }: { productId: string }): ReactNode {
+  const { t } = useTranslation();
+  const { formatPurchaseDate, formatPurchasePrice } = usePurchaseFormat();
+  const [purchase] = usePurchases(productId);
+  if (!purchase) return null;
+
+  return (
+    <View accessible style={styles.line}>
+      <Text variant="rowTitle">
+        {t('scanner.price.latest', { price: formatPurchasePrice(purchase) })}
+      </Text>
+      <Text variant="caption" color="textMuted" style={styles.origin}>
+        {`${purchase.store} · ${formatPurchaseDate(purchase)}`}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
+  origin: { flexShrink: 1 },
+});
