@@ -80,7 +80,6 @@ function RetryLookupRow({ product, statusText }: RetryLookupRowProps): ReactNode
   const save = useSave();
   const showToast = useToast();
   const [cause, setCause] = useState<NotFoundCause | null>(null);
-  const [retryLookup, isLoading] = usePendingAction(() => save(runLookup()));
   const causeText = cause && t(`lookup.causes.${cause}`);
   useAnnouncement(causeText);
 
@@ -90,6 +89,8 @@ function RetryLookupRow({ product, statusText }: RetryLookupRowProps): ReactNode
     if (result.status === 'found') showToast({ message: t('lookup.status.found') });
     else setCause(result.cause);
   }
+
+  const [retryLookup, isLoading] = usePendingAction(() => save(runLookup()));
 
   return (
     <ListRow

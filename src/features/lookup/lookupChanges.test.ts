@@ -1,0 +1,25 @@
+import { buildProduct } from '../../../dev/testing/factories';
+import { getLookupChanges } from './lookupChanges';
+
+const FETCHED_AT = '2027-01-08T09:41:00.000Z';
+
+it('fills only the fields that the product lacks', () => {
+  const product = buildProduct({ brand: 'Typed brand' });
+  const data = { name: 'Oat drink barista', brand: 'Nordhafer', packageQuantity: '1 l' };
+
+  expect(getLookupChanges(product, { status: 'found', data, fetchedAt: FETCHED_AT })).toEqual({
+    packageQuantity: '1 l',
+    lookupStatus: 'found',
+    offFetchedAt: FETCHED_AT,
+  });
+});
+
+it('records that the barcode is unknown', () => {
+  expect(getLookupChanges(buildProduct(), { status: 'notFound', cause: 'unknown' })).toEqual({
+    lookupStatus: 'notFound',
+  });
+});
+
+it.each(['offline', 'timeout', 'busy'])('changes nothing when the cause is "%s"', (cause) => {
+  expect(getLookupChanges(buildProduct(), { status: 'notFound', cause })).toEqual({});
+});
