@@ -3,6 +3,7 @@
 from pathlib import Path
 from typing import Annotated, Self
 
+import jwt
 import limits
 from flask import current_app
 from pydantic import AfterValidator, Field, PostgresDsn, RedisDsn, SecretStr, model_validator
@@ -28,6 +29,16 @@ def validate_rate_limit(rate_limit: str) -> str:
     return rate_limit
 
 
+def validate_apple_private_key(key: SecretStr) -> SecretStr:
+    if key:
+        try:
+            jwt.Key.load(key.get_secret_value(), "ES256")
+        except jwt.InvalidKeyError as error:
+            raise ValueError("expected the PEM text of a P-256 private key") from error
+    return key
+
+
+ApplePrivateKey = Annotated[SecretStr, AfterValidator(validate_apple_private_key)]
 RateLimit = Annotated[str, AfterValidator(validate_rate_limit)]
 OptionalUrl = Annotated[str, Field(pattern=r"^(https?://\S+)?$")]
 
@@ -60,7 +71,7 @@ class Settings(BaseSettings):
     apple_base_url: OptionalUrl = ""
     apple_team_id: str = ""
     apple_key_id: str = ""
-    apple_private_key: SecretStr = SecretStr("")
+    apple_private_key: ApplePrivateKey = SecretStr("")
 
     open_food_facts_url: OptionalUrl = ""
     open_food_facts_user: str = ""

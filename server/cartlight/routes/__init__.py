@@ -3,7 +3,7 @@
 from flask_openapi3 import Info, OpenAPI
 
 from cartlight.config import VERSION
-from cartlight.routes import account, auth, contributions, health, media, sync
+from cartlight.routes import account, auth, contributions, health, legal, media, sync
 from cartlight.routes.error_handlers import build_validation_response, register_error_handlers
 from cartlight.routes.requests import JsonObjectRequest
 from cartlight.schemas.problem import Problem
@@ -23,4 +23,5 @@ def create_api() -> OpenAPI:
     register_error_handlers(app)
     for module in (health, auth, account, sync, media, contributions):
         app.register_api(module.blueprint)
+    app.register_blueprint(legal.blueprint)
     return app

@@ -3,6 +3,7 @@
 import logging
 import math
 import time
+import traceback
 from http import HTTPStatus
 
 import kombu.exceptions
@@ -11,7 +12,7 @@ import sqlalchemy.exc
 from flask import Flask, Response
 from flask_limiter import RateLimitExceeded
 from pydantic import ValidationError
-from werkzeug.exceptions import HTTPException
+from werkzeug.exceptions import HTTPException, InternalServerError
 
 from cartlight.errors import DomainError, ServiceUnavailableError
 from cartlight.extensions import limiter
@@ -64,9 +65,17 @@ def handle_outage(error: Exception) -> Response:
     return handle_domain_error(ServiceUnavailableError(f"{service} is unavailable"))
 
 
+def handle_statement_error(error: sqlalchemy.exc.StatementError) -> Response:
+    # PostgreSQL quotes the failing row, and so users' content, after the message's first line.
+    summary = str(error).partition("\n")[0]
+    logger.error("%s\n%s", summary, "".join(traceback.format_tb(error.__traceback__)))
+    return handle_http_error(InternalServerError())
+
+
 def register_error_handlers(app: Flask) -> None:
     app.register_error_handler(DomainError, handle_domain_error)
     app.register_error_handler(HTTPException, handle_http_error)
     app.register_error_handler(RateLimitExceeded, handle_rate_limit)
+    app.register_error_handler(sqlalchemy.exc.StatementError, handle_statement_error)
     for error_class in (*DATABASE_ERRORS, *REDIS_ERRORS):
         app.register_error_handler(error_class, handle_outage)

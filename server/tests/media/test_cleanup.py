@@ -1,5 +1,6 @@
 import pytest
 
+from cartlight.services.sync.entities import ACCOUNT_LIMITS
 from cartlight.tasks.maintenance import prune_orphaned_media
 from tests.support.factories import BARCODE, build_delete, build_edit, build_product, create_id
 
@@ -72,6 +73,16 @@ def test_image_of_a_losing_edit_is_deleted(device, image_key, is_image_kept):
     device.push(build_edit(product, time=10, imageKey=image_key))
 
     assert not is_image_kept()
+
+
+def test_image_of_a_rejected_op_is_kept_for_the_retry(
+    device, image_key, is_image_kept, monkeypatch
+):
+    monkeypatch.setitem(ACCOUNT_LIMITS, "product", 0)
+
+    device.push_for_results(build_product(imageKey=image_key))
+
+    assert is_image_kept()
 
 
 def test_another_user_cannot_have_an_image_deleted(other_user_device, image_key, is_image_kept):

@@ -86,6 +86,7 @@ def build_image(size=(64, 48), image_format="JPEG", **save_options):
 
 def build_photo_with_metadata():
     exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = 6
     exif[ExifTags.Base.Artist] = "Photographer"
     exif[ExifTags.IFD.GPSInfo] = {ExifTags.GPS.GPSLatitude: (52.0, 31.0, 12.0)}
     return build_image(exif=exif, comment="Photographer", xmp=b"<creator>Photographer</creator>")

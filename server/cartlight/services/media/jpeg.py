@@ -15,9 +15,12 @@ def sanitize_jpeg(content: bytes) -> bytes:
         raise ImageTooLargeError(f"The body exceeds {MAX_BYTES} bytes")
     try:
         image = decode_jpeg(content)
+    except ImageTooLargeError:
+        raise
     except Image.DecompressionBombError as error:
         raise ImageTooLargeError(f"The image exceeds {MAX_SIDE_PIXELS} px") from error
-    except (OSError, SyntaxError, ValueError) as error:
+    except Exception as error:
+        # Besides OSError, corrupt EXIF makes Pillow raise IndexError, TypeError and others.
         raise InvalidImageError("The body is not a complete JPEG") from error
     return encode_jpeg(image)
 

@@ -25,6 +25,8 @@ def apply_op(working_set: WorkingSet, op: SyncOp, server_time: int) -> None:
     else:
         edit = Edit(op.payload.model_dump(by_alias=False), op.get_changed_field_names(), timestamp)
         apply_edit(working_set, working_set.follow_merges(key), edit)
+        if "image_key" in edit.changed_fields:
+            working_set.track_image(edit.fields)
 
 
 def mark_addressed_records(working_set: WorkingSet, op: SyncOp) -> None:
@@ -35,7 +37,6 @@ def mark_addressed_records(working_set: WorkingSet, op: SyncOp) -> None:
 
 
 def apply_edit(working_set: WorkingSet, key: RecordKey, edit: Edit) -> None:
-    working_set.track_image(edit.fields)
     current = working_set.get_record(key)
     record = resolve_references(working_set, key.entity, resolve_upsert(current, edit))
     if isinstance(record, DeletedRecord):

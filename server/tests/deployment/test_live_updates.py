@@ -1,0 +1,102 @@
+"""Sockets connect to gunicorn while the test process makes the changes, so events cross Redis."""
+
+import json
+from contextlib import ExitStack
+
+import pytest
+import websocket
+
+from tests.support import backends
+from tests.support.factories import build_product
+from tests.support.processes import TIMEOUT_SECONDS, wait_until
+
+CHANNEL = f"cartlight-socketio{backends.REDIS_URL.path}"
+# Socket.IO packets, as they appear in WebSocket frames.
+CONNECT = "40"
+DISCONNECT = "41"
+CHANGED_EVENT = '42["changed"]'
+INVALID_TOKEN_ERROR = '44{"message":"invalid_token"}'
+SIGN_OUT_PACKETS = [CHANGED_EVENT, DISCONNECT]
+
+
+@pytest.fixture
+def open_socket(server):
+    url = server.base_url.copy_with(scheme="ws").join("/socket.io/?EIO=4&transport=websocket")
+
+    def open_socket(auth):
+        socket = websocket.create_connection(str(url), timeout=TIMEOUT_SECONDS)
+        cleanup.callback(socket.shutdown)
+        socket.recv()  # The Engine.IO handshake.
+        socket.send(CONNECT + json.dumps(auth))
+        return socket
+
+    with ExitStack() as cleanup:
+        yield open_socket
+
+
+@pytest.fixture
+def connect_device(open_socket, redis):
+    def connect_device(device):
+        socket = open_socket({"token": device.access_token})
+        assert socket.recv().startswith(CONNECT)
+        wait_until(lambda: redis.pubsub_channels(CHANNEL))
+        return socket
+
+    return connect_device
+
+
+def sign_out(device):
+    device.request("POST", "/auth/logout", json={"refreshToken": device.refresh_token})
+
+
+def test_push_notifies_every_device_of_the_user(connect_device, create_device, device):
+    sockets = [connect_device(create_device()) for _ in range(2)]
+
+    device.push(build_product())
+
+    assert [socket.recv() for socket in sockets] == [CHANGED_EVENT, CHANGED_EVENT]
+
+
+def test_push_does_not_notify_another_user(connect_device, device, other_user_device):
+    socket = connect_device(device)
+
+    other_user_device.push(build_product())
+    sign_out(device)
+
+    assert [socket.recv(), socket.recv()] == SIGN_OUT_PACKETS
+
+
+@pytest.mark.parametrize("auth", [{}, {"token": "invalid"}, {"token": 1}, {"token": "\ud800"}])
+def test_connection_without_a_valid_token_is_refused(open_socket, auth):
+    assert open_socket(auth).recv() == INVALID_TOKEN_ERROR
+
+
+def test_sign_out_disconnects_only_that_device(connect_device, create_device, device):
+    other_device = create_device()
+    socket, other_socket = connect_device(device), connect_device(other_device)
+
+    sign_out(device)
+    other_device.push(build_product())
+    other_device.push(build_product())
+
+    assert [socket.recv(), socket.recv()] == SIGN_OUT_PACKETS
+    assert [other_socket.recv(), other_socket.recv()] == [CHANGED_EVENT, CHANGED_EVENT]
+
+
+def test_account_deletion_disconnects_other_devices(connect_device, create_device, device):
+    socket = connect_device(create_device())
+
+    device.request("DELETE", "/account")
+
+    assert [socket.recv(), socket.recv()] == SIGN_OUT_PACKETS
+
+
+def test_events_resume_after_a_redis_outage(connect_device, device, redis, redis_proxy):
+    socket = connect_device(device)
+    with redis_proxy.simulate_outage():
+        wait_until(lambda: not redis.pubsub_channels(CHANNEL))
+    wait_until(lambda: redis.pubsub_channels(CHANNEL))
+
+    device.push(build_product())
+
+    assert socket.recv() == CHANGED_EVENT
