@@ -8,7 +8,8 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { usePendingAction } from './usePendingAction';
 
-type ButtonVariant = 'primary' | 'accent' | 'inverse' | 'danger' | 'outline' | 'soft' | 'plain';
+type ButtonVariant =
+  'primary' | 'accent' | 'inverse' | 'danger' | 'outline' | 'soft' | 'plain' | 'apple' | 'google';
 
 const VARIANTS: Record<
   ButtonVariant,
@@ -21,6 +22,8 @@ const VARIANTS: Record<
   outline: { content: 'text', fill: 'surface', border: 'borderStrong' },
   soft: { content: 'primary', fill: 'primarySoft' },
   plain: { content: 'primary' },
+  apple: { content: 'onApple', fill: 'apple' },
+  google: { content: 'onGoogle', fill: 'google', border: 'googleBorder' },
 };
 
 export interface ButtonProps {

@@ -22,6 +22,8 @@ const TEXT_PAIRS = [
   ['onGreen', 'green'],
   ['onYellow', 'yellow'],
   ['onRed', 'red'],
+  ['onApple', 'apple'],
+  ['onGoogle', 'google'],
   ['onCamera', 'cameraBackground'],
 ];
 

@@ -42,6 +42,12 @@ export const lightColors = {
   series2: '#8B4FC0',
   series3: '#0E8496',
   series4: '#B4497F',
+  // The providers' brand rules fix the colours of their sign-in buttons.
+  apple: '#000000',
+  onApple: '#FFFFFF',
+  google: '#FFFFFF',
+  onGoogle: '#1F1F1F',
+  googleBorder: '#747775',
 };
 
 export type Colors = typeof lightColors;
@@ -77,6 +83,11 @@ export const darkColors: Colors = {
   series2: '#C59BF0',
   series3: '#5CCFE0',
   series4: '#F093C2',
+  apple: '#FFFFFF',
+  onApple: '#000000',
+  google: '#131314',
+  onGoogle: '#E3E3E3',
+  googleBorder: '#8E918F',
 };
 
 export const logoColors = {
