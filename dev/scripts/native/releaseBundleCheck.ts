@@ -17,8 +17,11 @@ function listSources(sourceMapPath: string): string[] {
   return sourceMap.sections.flatMap(({ map }) => map.sources);
 }
 
-/** Bundles the app as a release build does, and compiles the bundle to Hermes bytecode. */
-export function checkReleaseBundle(platform: Platform, outputDirectory: string): void {
+/** Bundles the app as a release build does. */
+export function buildReleaseBundle(
+  platform: Platform,
+  outputDirectory: string,
+): { bundlePath: string; sources: string[] } {
   const bundlePath = path.join(outputDirectory, `${platform}.js`);
   const sourceMapPath = `${bundlePath}.map`;
   runTool('npx', [
@@ -31,8 +34,12 @@ export function checkReleaseBundle(platform: Platform, outputDirectory: string):
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${sourceMapPath}`,
   ]);
+  return { bundlePath, sources: listSources(sourceMapPath) };
+}
 
-  const sources = listSources(sourceMapPath);
+/** Checks that the release bundle holds nothing from dev/ and compiles to Hermes bytecode. */
+export function checkReleaseBundle(platform: Platform, outputDirectory: string): void {
+  const { bundlePath, sources } = buildReleaseBundle(platform, outputDirectory);
   assert(sources.includes(`/${RELEASE_ENTRY}`), `The source map does not list /${RELEASE_ENTRY}`);
   const devSources = sources.filter((source) => source.startsWith('/dev/'));
   assert(devSources.length === 0, `The bundle contains ${devSources.join(', ')}`);
