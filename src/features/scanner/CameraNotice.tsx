@@ -17,10 +17,12 @@ const ICONS: Record<CameraProblem, IconName> = {
 interface CameraNoticeProps {
   problem: CameraProblem;
   camera: ScannerCamera;
+  /** Replaces the explanation, which is about barcodes. */
+  message?: string;
 }
 
 /** Takes the place of the viewfinder, and says why there is no picture. */
-export function CameraNotice({ problem, camera }: CameraNoticeProps): ReactNode {
+export function CameraNotice({ problem, camera, message }: CameraNoticeProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { openSystemSettings } = useServices().camera;
@@ -44,7 +46,7 @@ export function CameraNotice({ problem, camera }: CameraNoticeProps): ReactNode 
         {t(`scanner.camera.title.${problem}`)}
       </Text>
       <Text variant="bodySmall" color="onCamera" align="center">
-        {t(`scanner.camera.message.${problem}`)}
+        {message ?? t(`scanner.camera.message.${problem}`)}
       </Text>
       {action && <Button variant="accent" style={styles.action} {...action} />}
     </ScrollView>

@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useId } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusBar, StyleSheet, View } from 'react-native';
@@ -8,10 +8,14 @@ import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { IconButton, Text } from '../../components';
 import { spacing, useTheme } from '../../theme';
 
+interface DarkHeaderProps {
+  title: string;
+  onClose(): void;
+}
+
 /** The header and status bar over a camera picture or a photo, light in both themes. */
-export function DarkHeader({ title }: { title: string }): ReactNode {
+export function DarkHeader({ title, onClose }: DarkHeaderProps): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
 
@@ -19,12 +23,7 @@ export function DarkHeader({ title }: { title: string }): ReactNode {
     <View style={[styles.header, { paddingTop: insets.top + 6 }]}>
       {isFocused && <StatusBar barStyle="light-content" />}
       <Scrim />
-      <IconButton
-        icon="close"
-        label={t('common.close')}
-        variant="camera"
-        onPress={navigation.goBack}
-      />
+      <IconButton icon="close" label={t('common.close')} variant="camera" onPress={onClose} />
       <Text
         role="heading"
         variant="subtitle"

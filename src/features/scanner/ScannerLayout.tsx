@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -21,6 +21,7 @@ export function ScannerLayout({ camera, input, children }: ScannerLayoutProps): 
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const navigation = useNavigation();
   const isFocused = useIsFocused();
 
   return (
@@ -31,7 +32,7 @@ export function ScannerLayout({ camera, input, children }: ScannerLayoutProps): 
         keyboardVerticalOffset={-insets.bottom}
         style={styles.overlay}
       >
-        <DarkHeader title={t('scanner.title')} />
+        <DarkHeader title={t('scanner.title')} onClose={navigation.goBack} />
         {children}
         <View style={[styles.panel, { paddingBottom: insets.bottom + spacing.md }]}>{input}</View>
       </KeyboardAvoidingView>

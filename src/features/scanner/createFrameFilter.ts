@@ -20,15 +20,16 @@ export function createFrameFilter(): FrameFilter {
     const barcodes = codes
       .map(({ text, symbology }) => parseBarcode(text, symbology))
       .filter((result) => 'gtin14' in result);
-    const repeatedBarcode = barcodes.find(({ gtin14 }) => previousGtins.includes(gtin14));
-    previousGtins = barcodes.map(({ gtin14 }) => gtin14);
 
     // This also ignores the neighbouring packs on a shelf while the accepted one is in the frame.
-    if (acceptedGtin && previousGtins.includes(acceptedGtin)) {
+    if (barcodes.some(({ gtin14 }) => gtin14 === acceptedGtin)) {
+      previousGtins = [];
       missedFrameCount = 0;
       return undefined;
     }
 
+    const repeatedBarcode = barcodes.find(({ gtin14 }) => previousGtins.includes(gtin14));
+    previousGtins = barcodes.map(({ gtin14 }) => gtin14);
     missedFrameCount += 1;
     if (repeatedBarcode || missedFrameCount > MAX_MISSED_FRAME_COUNT) {
       acceptedGtin = repeatedBarcode?.gtin14;

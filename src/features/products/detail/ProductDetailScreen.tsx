@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { ListGroup, ListRow, Screen } from '../../../components';
+import { Screen } from '../../../components';
 import { useIsPremium } from '../../../runtime';
 import { ContributionSection } from '../../contribution/ContributionSection';
 import { LookupSection } from '../../lookup/LookupSection';
@@ -10,18 +9,17 @@ import { NutritionSections } from '../../premium/insights/NutritionSections';
 import { PriceInsights } from '../../premium/insights/PriceInsights';
 import { PurchaseSection } from '../../purchases/PurchaseSection';
 import type { ScreenProps } from '../../routes';
-import { formatBarcode } from '../../scanner/formatBarcode';
 import { RatingBanner } from '../../scanner/RatingBanner';
 import { DeletedRecordScreen } from '../../shared/DeletedRecordScreen';
 import { SyncErrorBanner } from '../../syncStatus/SyncErrorBanner';
 import { useProduct } from '../useProduct';
 import { AlternativesSection } from './AlternativesSection';
+import { BarcodeCaption } from './BarcodeCaption';
 import { DetailFooter } from './DetailFooter';
 import { DetailHeader } from './DetailHeader';
 import { ProductOverview } from './ProductOverview';
 
 export function ProductDetailScreen({ route }: ScreenProps<'ProductDetail'>): ReactNode {
-  const { t } = useTranslation();
   const product = useProduct(route.params.productId);
   const isPremium = useIsPremium();
   if (!product) return <DeletedRecordScreen entity="product" />;
@@ -38,17 +36,9 @@ export function ProductDetailScreen({ route }: ScreenProps<'ProductDetail'>): Re
       {isPremium && <PriceInsights product={product} />}
       <PurchaseSection product={product} />
       {isPremium ? <NutritionSections product={product} /> : <LockedSections />}
-      {product.barcode ? (
-        <ListGroup title={t('detail.productData')}>
-          <ListRow
-            icon="barcode"
-            title={t('detail.barcode')}
-            value={formatBarcode(product.barcode)}
-          />
-        </ListGroup>
-      ) : null}
       <LookupSection product={product} />
       <ContributionSection product={product} />
+      {product.barcode ? <BarcodeCaption barcode={product.barcode} /> : null}
     </Screen>
   );
 }

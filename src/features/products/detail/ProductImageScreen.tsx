@@ -13,7 +13,7 @@ import { useProductImageUri } from '../ProductImage';
 import { useProduct } from '../useProduct';
 import { ZoomableView } from './ZoomableView';
 
-export function ProductImageScreen({ route }: ScreenProps<'ProductImage'>): ReactNode {
+export function ProductImageScreen({ navigation, route }: ScreenProps<'ProductImage'>): ReactNode {
   const styles = useStyles();
   const product = useProduct(route.params.productId);
   if (!product) return <DeletedRecordScreen entity="product" />;
@@ -23,7 +23,7 @@ export function ProductImageScreen({ route }: ScreenProps<'ProductImage'>): Reac
       <View style={StyleSheet.absoluteFill}>
         <FullImage product={product} />
       </View>
-      <DarkHeader title={product.name} />
+      <DarkHeader title={product.name} onClose={navigation.goBack} />
     </View>
   );
 }
