@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 
 import { buildAppConfig } from '../../../dev/endpoints';
-import { listenOnLoopback } from '../../../dev/testing/listenOnLoopback';
+import { listenOnPort, LOOPBACK_HOST } from '../../../dev/stack/ports';
 import { createManualClock } from '../../../dev/testing/manualClock';
 import { stopAfterTest } from '../../../dev/testing/stopAfterTest';
 import { createLookupClient } from './lookupClient';
@@ -20,7 +20,7 @@ async function startService(replies) {
     requests.push(request);
     if (reply) response.writeHead(reply.status).end(reply.body);
   });
-  const url = await listenOnLoopback(server);
+  const url = `http://${LOOPBACK_HOST}:${await listenOnPort(server)}`;
   stopAfterTest({ stop: async () => server.close().closeAllConnections() });
   const clock = createManualClock();
   const client = createLookupClient(buildAppConfig({ apiUrl: url, standInsUrl: url }), clock);

@@ -1,13 +1,14 @@
 import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StatusBar, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { IconButton, Overlay, Text } from '../../../../components';
+import { Button, IconButton, Overlay } from '../../../../components';
 import { useIsForeground, useServices } from '../../../../runtime';
 import type { PhotoViewHandle } from '../../../../services/camera';
-import { createStyles, radii, sizes, spacing } from '../../../../theme';
+import { createStyles, radii, spacing } from '../../../../theme';
 import { CameraNotice } from '../../../scanner/CameraNotice';
+import { DarkHeader } from '../../../scanner/DarkHeader';
 import { useScannerCamera } from '../../../scanner/useScannerCamera';
 
 const SHUTTER_SIZE = 64;
@@ -47,45 +48,44 @@ export function CameraOverlay({
 
   return (
     <Overlay justifyContent="center" onClose={onClose}>
-      <StatusBar barStyle="light-content" />
       <View
         role="dialog"
         aria-modal
         aria-label={t('productForm.camera.title')}
-        style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
+        style={[styles.screen, { paddingBottom: insets.bottom + spacing.lg }]}
       >
-        <View style={styles.header}>
-          <IconButton icon="close" variant="camera" label={t('common.close')} onPress={onClose} />
-          <Text role="heading" variant="subtitle" color="onCamera" style={styles.title}>
-            {t('productForm.camera.title')}
-          </Text>
-        </View>
+        <DarkHeader title={t('productForm.camera.title')} onClose={onClose} />
         {camera.problem ? (
-          <CameraNotice problem={camera.problem} camera={camera} />
-        ) : (
-          <View style={styles.viewfinder}>
-            <PhotoView ref={photoView} isActive={isForeground} onError={camera.reportFailure} />
-          </View>
-        )}
-        <View style={styles.controls}>
-          <IconButton
-            icon="image-outline"
-            variant="camera"
-            size={sizes.control}
-            label={t('productForm.photo.choose')}
-            onPress={openLibrary}
-            style={styles.libraryButton}
-          />
-          <View style={styles.shutterRing}>
-            <IconButton
-              icon="camera"
-              variant="cameraActive"
-              size={SHUTTER_SIZE}
-              label={t('productForm.camera.shutter')}
-              onPress={takePhoto}
+          <>
+            <CameraNotice
+              problem={camera.problem}
+              camera={camera}
+              message={t(`productForm.camera.message.${camera.problem}`)}
             />
-          </View>
-        </View>
+            <Button
+              label={t('productForm.photo.choose')}
+              icon="image-outline"
+              variant="outline"
+              onPress={openLibrary}
+              style={styles.libraryButton}
+            />
+          </>
+        ) : (
+          <>
+            <View style={styles.viewfinder}>
+              <PhotoView ref={photoView} isActive={isForeground} onError={camera.reportFailure} />
+            </View>
+            <View style={styles.shutterRing}>
+              <IconButton
+                icon="camera"
+                variant="cameraActive"
+                size={SHUTTER_SIZE}
+                label={t('productForm.camera.shutter')}
+                onPress={takePhoto}
+              />
+            </View>
+          </>
+        )}
       </View>
     </Overlay>
   );
@@ -93,18 +93,11 @@ export function CameraOverlay({
 
 const useStyles = createStyles((colors) => ({
   screen: { ...StyleSheet.absoluteFill, backgroundColor: colors.cameraBackground },
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.gutter,
-    paddingVertical: 6,
-  },
-  title: { flex: 1 },
   viewfinder: { flex: 1, overflow: 'hidden', marginTop: spacing.sm, borderRadius: radii.xl },
-  controls: { alignItems: 'center', justifyContent: 'center', paddingVertical: spacing.lg },
-  libraryButton: { position: 'absolute', start: spacing.xxl },
+  libraryButton: { marginHorizontal: spacing.gutter },
   shutterRing: {
+    alignSelf: 'center',
+    marginTop: spacing.lg,
     padding: spacing.xs,
     borderWidth: 3,
     borderColor: colors.onCamera,

@@ -1,27 +1,28 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { Button, Card, Divider, Icon, ListRow, Text, TextField } from '../../../../components';
+import { Button, TextField } from '../../../../components';
 import { normalizeLine, toNameKey } from '../../../../lib/text';
-import { spacing } from '../../../../theme';
 import { MAX_LENGTHS } from '../../../shared/fieldLimits';
 import { buildTextSchema } from '../../../shared/textSchemas';
 import { searchTagUsages, type TagUsage } from '../../../tags/tagUsage';
-import { getTagKey, includesTag, type TagOption, toggleTag, toTagOption } from './tagOptions';
+import { TagChecklist } from './TagChecklist';
+import { includesTag, type TagOption, toggleTag, toTagOption } from './tagOptions';
 
 interface TagPickerProps {
   usages: TagUsage[];
+  /** False when the form already shows every tag. */
+  hasList: boolean;
   value: TagOption[];
   onChange(tags: TagOption[]): void;
   onDone(): void;
 }
 
 /** One field both filters the user's tags and names a new one. */
-export function TagPicker({ usages, value, onChange, onDone }: TagPickerProps): ReactNode {
+export function TagPicker({ usages, hasList, value, onChange, onDone }: TagPickerProps): ReactNode {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
+  const label = hasList ? t('productForm.tags.search') : t('productForm.tags.name');
 
   const name = normalizeLine(query);
   const error = buildTextSchema(t, MAX_LENGTHS.tag.name).safeParse(name).error?.issues[0]?.message;
@@ -48,36 +49,21 @@ export function TagPicker({ usages, value, onChange, onDone }: TagPickerProps): 
   return (
     <>
       <TextField
-        label={t('productForm.tags.search')}
-        placeholder={t('productForm.tags.search')}
+        label={label}
+        placeholder={label}
         isLabelHidden
         icon="tag-outline"
         value={query}
         onChangeText={setQuery}
         error={error}
-        autoFocus
+        hint={hasList ? undefined : t('productForm.tags.hint')}
+        autoFocus={!hasList}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="done"
         onSubmitEditing={finishPicking}
       />
-      <Card isFlush style={styles.list}>
-        <FlashList
-          data={options}
-          keyExtractor={getTagKey}
-          keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={{ disabled: true }}
-          ItemSeparatorComponent={Divider}
-          ListEmptyComponent={
-            <Text variant="bodySmall" color="textMuted" align="center" style={styles.emptyText}>
-              {name ? t('productForm.tags.noMatches') : t('productForm.tags.empty')}
-            </Text>
-          }
-          renderItem={({ item: tag }) => (
-            <TagRow tag={tag} isSelected={includesTag(value, tag)} onPress={() => pickTag(tag)} />
-          )}
-        />
-      </Card>
+      {hasList && <TagChecklist options={options} selectedTags={value} onToggle={pickTag} />}
       <Button
         label={canCreate ? t('productForm.tags.create', { name }) : t('productForm.tags.done')}
         onPress={finishPicking}
@@ -85,32 +71,3 @@ export function TagPicker({ usages, value, onChange, onDone }: TagPickerProps): 
     </>
   );
 }
-
-interface TagRowProps {
-  tag: TagOption;
-  isSelected: boolean;
-  onPress(): void;
-}
-
-function TagRow({ tag, isSelected, onPress }: TagRowProps): ReactNode {
-  return (
-    <ListRow
-      role="checkbox"
-      aria-checked={isSelected}
-      title={tag.name}
-      trailing={
-        isSelected ? (
-          <Icon name="checkbox-marked" color="primary" size={24} />
-        ) : (
-          <Icon name="checkbox-blank-outline" color="borderStrong" size={24} />
-        )
-      }
-      onPress={onPress}
-    />
-  );
-}
-
-const styles = StyleSheet.create({
-  list: { flex: 1 },
-  emptyText: { padding: spacing.xl },
-});

@@ -22,6 +22,7 @@ export function TagsField({ value, onChange, error }: TagsFieldProps): ReactNode
   const { t } = useTranslation();
   const usages = useTagUsages();
   const hasMoreTags = usages.length > SUGGESTION_COUNT;
+  const pickerTitle = hasMoreTags ? t('productForm.tags.add') : t('productForm.tags.new');
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   // Computed once, so that a chip stays in its position when it is toggled.
   const [suggestions] = useState(() => {
@@ -43,20 +44,17 @@ export function TagsField({ value, onChange, error }: TagsFieldProps): ReactNode
             onPress={() => onChange(toggleTag(value, tag))}
           />
         ))}
-        <Chip
-          icon="plus"
-          label={hasMoreTags ? t('productForm.tags.add') : t('productForm.tags.new')}
-          onPress={() => setIsPickerOpen(true)}
-        />
+        <Chip icon="plus" label={pickerTitle} onPress={() => setIsPickerOpen(true)} />
       </View>
       {isPickerOpen && (
         <Sheet
-          title={t('productForm.tags.label')}
-          isFullHeight
+          title={pickerTitle}
+          isFullHeight={hasMoreTags}
           onClose={() => setIsPickerOpen(false)}
         >
           <TagPicker
             usages={usages}
+            hasList={hasMoreTags}
             value={value}
             onChange={onChange}
             onDone={() => setIsPickerOpen(false)}
