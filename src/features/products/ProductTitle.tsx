@@ -4,6 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components';
 import type { Product } from '../../runtime';
 
+// At the full heading size, a longer name would push the prices off a small screen.
+const LONG_NAME_LENGTH = 40;
+
 interface ProductTitleProps {
   product: Pick<Product, 'name' | 'brand'>;
   /** Shows the whole name as the screen's heading, instead of at most two lines. */
@@ -20,7 +23,10 @@ export function ProductTitle({ product, isHeading = false }: ProductTitleProps):
         </Text>
       ) : null}
       {isHeading ? (
-        <Text role="heading" variant="title">
+        <Text
+          role="heading"
+          variant={product.name.length > LONG_NAME_LENGTH ? 'subtitle' : 'title'}
+        >
           {product.name}
         </Text>
       ) : (

@@ -12,9 +12,12 @@ import { computeChartLayout, findNearestPoint } from './chartLayout';
 import type { StoreHistory } from './priceStatistics';
 import { SeriesLine } from './SeriesLine';
 
-const PLOT_HEIGHT = 168;
+const BASE_HEIGHT = 144;
+const HEIGHT_PER_SERIES = 14;
+const MAX_HEIGHT = 260;
 const LABEL_CHARACTER_WIDTH = 6.5;
-const DENSE_POINT_COUNT = 40;
+/** With more points than this, markers would hide the lines, so only the latest keeps one. */
+const DENSE_POINT_COUNT = 30;
 
 interface PricePlotProps {
   histories: StoreHistory[];
@@ -37,6 +40,7 @@ export function PricePlot({
   const { colors } = useTheme();
   const language = useLanguage();
   const [width, setWidth] = useState(0);
+  const height = Math.min(BASE_HEIGHT + histories.length * HEIGHT_PER_SERIES, MAX_HEIGHT);
   // One character spare, since the top tick can have a digit more than the highest price.
   const gridLeft =
     (formatPrice(highestPrice, currency, language).length + 1) * LABEL_CHARACTER_WIDTH;
@@ -46,15 +50,16 @@ export function PricePlot({
       left: gridLeft + spacing.md,
       right: width - spacing.md,
       top: spacing.md,
-      bottom: PLOT_HEIGHT - spacing.xl - spacing.xs,
+      bottom: height - spacing.xl - spacing.xs,
     };
     const maxDateTickCount = Math.max(2, Math.floor((area.right - area.left) / DATE_LABEL_WIDTH));
     return computeChartLayout(histories, area, maxDateTickCount);
-  }, [gridLeft, histories, width]);
+  }, [gridLeft, height, histories, width]);
 
   const isDimmed = (index: number): boolean =>
     highlightedHistory !== undefined && histories[index] !== highlightedHistory;
   const activePoints = layout.series.filter((_points, index) => !isDimmed(index)).flat();
+  const isDense = activePoints.length > DENSE_POINT_COUNT;
   const selectedPoint = activePoints.find(({ purchase }) => purchase.id === selectedPurchaseId);
   const tapGesture = useTapGesture({
     runOnJS: true,
@@ -71,12 +76,12 @@ export function PricePlot({
         role="img"
         aria-label={accessibilityLabel}
         onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
-        style={styles.plot}
+        style={{ height }}
       >
         {width > 0 && (
           <>
             <ChartAxes layout={layout} currency={currency} gridLeft={gridLeft} width={width} />
-            <Svg width={width} height={PLOT_HEIGHT} style={StyleSheet.absoluteFill}>
+            <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
               {selectedPoint && (
                 <Circle
                   cx={selectedPoint.x}
@@ -91,9 +96,8 @@ export function PricePlot({
                   key={index}
                   seriesIndex={index}
                   points={points}
-                  markerRadius={
-                    activePoints.length > DENSE_POINT_COUNT || isDimmed(index) ? 1.8 : 4
-                  }
+                  markerPoints={isDense || isDimmed(index) ? points.slice(0, 1) : points}
+                  isThin={isDense && histories[index] !== highlightedHistory}
                   isDimmed={isDimmed(index)}
                 />
               ))}
@@ -104,5 +108,3 @@ export function PricePlot({
     </GestureDetector>
   );
 }
-
-const styles = StyleSheet.create({ plot: { height: PLOT_HEIGHT } });

@@ -1,34 +1,14 @@
 import type { ReactNode } from 'react';
 import { G, Path, Polyline } from 'react-native-svg';
 
-import { type ColorName, useTheme } from '../../../theme';
+import { useTheme } from '../../../theme';
 import type { Position } from './chartLayout';
 
-interface SeriesStyle {
-  color: ColorName;
-  /** The marker's outline as relative path commands from its centre. */
-  drawMarker(radius: number): string;
-}
-
-const CIRCLE: SeriesStyle = {
-  color: 'series1',
-  drawMarker: (r) => `m${-r},0 a${r},${r} 0 1,0 ${2 * r},0 a${r},${r} 0 1,0 ${-2 * r},0`,
-};
-const SQUARE: SeriesStyle = {
-  color: 'series2',
-  drawMarker: (r) => `m${-r},${-r} h${2 * r} v${2 * r} h${-2 * r} z`,
-};
-const TRIANGLE: SeriesStyle = {
-  color: 'series3',
-  drawMarker: (r) => `m0,${-1.4 * r} l${1.3 * r},${2.3 * r} h${-2.6 * r} z`,
-};
-const DIAMOND: SeriesStyle = {
-  color: 'series4',
-  drawMarker: (r) => {
-    const d = 1.35 * r;
-    return `m0,${-d} l${d},${d} l${-d},${d} l${-d},${-d} z`;
-  },
-};
+// Each `marker` is an outline in relative path commands, starting from its centre.
+const CIRCLE = { color: 'series1', marker: 'm-4,0 a4,4 0 1,0 8,0 a4,4 0 1,0 -8,0' } as const;
+const SQUARE = { color: 'series2', marker: 'm-4,-4 h8 v8 h-8 z' } as const;
+const TRIANGLE = { color: 'series3', marker: 'm0,-5.5 l5,9 h-10 z' } as const;
+const DIAMOND = { color: 'series4', marker: 'm0,-5.5 l5.5,5.5 l-5.5,5.5 l-5.5,-5.5 z' } as const;
 const SERIES_STYLES = [CIRCLE, SQUARE, TRIANGLE, DIAMOND];
 const DASH_PATTERNS = [undefined, '5 4', '1 4'];
 
@@ -37,7 +17,7 @@ interface SeriesLineProps {
   seriesIndex: number;
   points: Position[];
   markerPoints?: Position[];
-  markerRadius?: number;
+  isThin?: boolean;
   isDimmed?: boolean;
 }
 
@@ -46,13 +26,12 @@ export function SeriesLine({
   seriesIndex,
   points,
   markerPoints = points,
-  markerRadius = 4,
+  isThin = false,
   isDimmed = false,
 }: SeriesLineProps): ReactNode {
   const { colors } = useTheme();
-  const { color, drawMarker } = SERIES_STYLES[seriesIndex % SERIES_STYLES.length] ?? CIRCLE;
+  const { color, marker } = SERIES_STYLES[seriesIndex % SERIES_STYLES.length] ?? CIRCLE;
   const cycleIndex = Math.floor(seriesIndex / SERIES_STYLES.length);
-  const marker = drawMarker(markerRadius);
 
   return (
     <G opacity={isDimmed ? 0.14 : 1}>
@@ -60,7 +39,7 @@ export function SeriesLine({
         points={points.map(({ x, y }) => `${x},${y}`).join(' ')}
         fill="none"
         stroke={colors[color]}
-        strokeWidth={markerRadius * 0.6}
+        strokeWidth={isThin ? 1.4 : 2.4}
         strokeDasharray={DASH_PATTERNS[cycleIndex % DASH_PATTERNS.length]}
         strokeLinejoin="round"
       />
