@@ -3,9 +3,11 @@
 import click
 from flask.cli import with_appcontext
 
+from cartlight.extensions import db
 from cartlight.schemas.auth import normalize_email
-from cartlight.services import accounts
-from cartlight.tasks.accounts import delete_account_and_enqueue_cleanup
+from cartlight.services import account_deletion, accounts
+from cartlight.tasks import enqueue_cleanup
+from cartlight.tasks.accounts import clean_up_account
 
 
 @click.command("delete-account")
@@ -17,5 +19,7 @@ def delete_account(email: str) -> None:
     user = accounts.lock_user_by_email(email)
     if user is None:
         raise click.ClickException(f"No account has the address {email}")
-    delete_account_and_enqueue_cleanup(user.id)
+    account_deletion.delete_account(user.id)
+    db.session.commit()
+    enqueue_cleanup(clean_up_account.s(user.id))
     click.echo(f"Deleted the account of {email}")

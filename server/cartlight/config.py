@@ -19,7 +19,7 @@ REDIS_OPTIONS = {"socket_connect_timeout": 2, "socket_timeout": 2}
 DEPENDENT_SETTINGS = {
     "google_client_ids": ["google_jwks_url"],
     "apple_client_ids": ["apple_base_url", "apple_team_id", "apple_key_id", "apple_private_key"],
-    "open_food_facts_url": ["open_food_facts_user", "open_food_facts_password"],
+    "open_food_facts_user": ["open_food_facts_url", "open_food_facts_password"],
 }
 
 

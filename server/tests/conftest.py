@@ -97,7 +97,7 @@ def app(environment, database):
 
 @pytest.fixture(autouse=True)
 def reset_state(app, database, redis, mailbox, media_directory):
-    database.execute("DELETE FROM users; DELETE FROM sign_in_codes")
+    database.execute("DELETE FROM users; DELETE FROM sign_in_codes; DELETE FROM account_cleanups")
     for key in ["celery", *redis.scan_iter("LIMITS:*")]:
         redis.delete(key)
     mailbox.clear()

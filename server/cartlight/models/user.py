@@ -3,6 +3,7 @@ from typing import Annotated
 from uuid import UUID, uuid4
 
 from sqlalchemy import BigInteger, ForeignKey, func
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from cartlight.extensions import Base
@@ -33,3 +34,13 @@ class OwnedRow(Base):
         ForeignKey("users.id", ondelete="CASCADE"), primary_key=True, sort_order=-2
     )
     id: Mapped[UUID] = mapped_column(primary_key=True, sort_order=-1)
+
+
+class AccountCleanup(Base):
+    """Work outside the database that a deleted account still needs. Removed once it is done."""
+
+    __tablename__ = "account_cleanups"
+
+    user_id: Mapped[UUID] = mapped_column(primary_key=True)
+    # Pairs of client ID and refresh token.
+    apple_grants: Mapped[list[list[str]]] = mapped_column(JSONB)

@@ -6,7 +6,8 @@ from cartlight.routes.responses import build_json_response
 from cartlight.schemas.sync import PullQuery, PullResponse, PushRequest, PushResponse
 from cartlight.services import live_updates
 from cartlight.services.sync import pull, push
-from cartlight.tasks.media import enqueue_image_deletion
+from cartlight.tasks import enqueue_cleanup
+from cartlight.tasks.media import delete_orphaned_images
 
 MAX_PUSH_BYTES = 8 * 1024 * 1024
 
@@ -27,7 +28,7 @@ def push_ops(body: PushRequest) -> Response:
     if outcome.has_changes:
         live_updates.emit_changed(user_id)
     if outcome.released_image_keys:
-        enqueue_image_deletion(user_id, outcome.released_image_keys)
+        enqueue_cleanup(delete_orphaned_images.s(user_id, list(outcome.released_image_keys)))
     return build_json_response(PushResponse(results=outcome.results))
 
 

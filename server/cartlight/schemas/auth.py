@@ -1,3 +1,4 @@
+import unicodedata
 from typing import Annotated
 from uuid import UUID
 
@@ -13,10 +14,19 @@ def normalize_email(email: str) -> str:
     return address.normalized.lower()
 
 
+def normalize_password(password: str) -> str:
+    """Make "ü" match whether a keyboard sends it as one code point or as two."""
+    return unicodedata.normalize("NFC", password)
+
+
 Email = Annotated[
     str,
     Field(max_length=320, json_schema_extra={"format": "email"}),
     AfterValidator(normalize_email),
+]
+Password = Annotated[str, Field(min_length=1, max_length=128), AfterValidator(normalize_password)]
+NewPassword = Annotated[
+    str, Field(min_length=8, max_length=128), AfterValidator(normalize_password)
 ]
 Token = Annotated[Text, Field(min_length=1, max_length=8192)]
 
@@ -38,11 +48,11 @@ class CodeSignIn(SignIn, EmailRequest):
 
 
 class PasswordSetup(CodeSignIn):
-    password: str = Field(min_length=8, max_length=128)
+    password: NewPassword
 
 
 class PasswordSignIn(SignIn, EmailRequest):
-    password: str = Field(min_length=1, max_length=128)
+    password: Password
 
 
 class GoogleSignIn(SignIn):

@@ -1,11 +1,10 @@
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 
 from cartlight.errors import AccountDeletedError
 from cartlight.extensions import db
-from cartlight.models.auth import SignInCode
 from cartlight.models.records import ProfileRow
 from cartlight.models.user import User
 
@@ -45,8 +44,3 @@ def get_user(user_id: UUID, *, for_update: bool = False) -> User:
     if user is None:
         raise AccountDeletedError(f"User {user_id} does not exist")
     return user
-
-
-def delete_user(user: User) -> None:
-    db.session.execute(delete(SignInCode).where(SignInCode.email == user.email))
-    db.session.execute(delete(User).where(User.id == user.id))

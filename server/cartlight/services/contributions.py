@@ -28,8 +28,8 @@ def create_contribution(owner_id: UUID, request: ContributionRequest) -> bool:
     accounts.get_user(owner_id, for_update=True)
     if db.session.get(ContributionRow, (owner_id, request.id)) is not None:
         return False
-    if not get_settings().open_food_facts_url:
-        raise ServiceUnavailableError("OPEN_FOOD_FACTS_URL is not configured")
+    if not get_settings().open_food_facts_user:
+        raise ServiceUnavailableError("OPEN_FOOD_FACTS_USER is not configured")
     require_opt_in(owner_id)
     product = db.session.get(ProductRow, (owner_id, request.product_id))
     if product is None:

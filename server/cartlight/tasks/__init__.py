@@ -1,23 +1,29 @@
 """Background jobs. Each module declares its tasks with `celery.shared_task`."""
 
+import logging
 from typing import Any
 
+import kombu.exceptions
 from celery import Celery, Task
+from celery.canvas import Signature
 from celery.schedules import crontab
 from flask import Flask
 
 from cartlight.config import REDIS_OPTIONS, Settings
 
-# Replaces a task's arguments in logs and monitoring events.
-REDACTED_ARGUMENTS = "(redacted)"
+logger = logging.getLogger(__name__)
 
 SCHEDULE = {
     "prune-expired-rows": {
         "task": "cartlight.tasks.maintenance.prune_expired_rows",
         "schedule": crontab(minute="17"),
     },
-    "prune-orphaned-media": {
-        "task": "cartlight.tasks.maintenance.prune_orphaned_media",
+    "retry-account-cleanups": {
+        "task": "cartlight.tasks.accounts.retry_account_cleanups",
+        "schedule": crontab(minute="29"),
+    },
+    "prune-orphaned-images": {
+        "task": "cartlight.tasks.media.prune_orphaned_images",
         "schedule": crontab(hour="3", minute="41"),
     },
 }
@@ -45,3 +51,11 @@ def create_celery_app(app: Flask, settings: Settings) -> Celery:
     )
     celery_app.set_default()
     return celery_app
+
+
+def enqueue_cleanup(signature: "Signature[None]") -> None:
+    """Enqueue a task that `SCHEDULE` also covers, so that a request need not fail with Redis."""
+    try:
+        signature.delay()
+    except kombu.exceptions.OperationalError:
+        logger.warning("Redis is unavailable; %s is left to the schedule", signature.task)

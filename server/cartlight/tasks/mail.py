@@ -3,7 +3,6 @@ from celery import shared_task
 from cartlight.schemas.base import Language
 from cartlight.services import mail
 from cartlight.services.auth.codes import CODE_LIFETIME
-from cartlight.tasks import REDACTED_ARGUMENTS
 
 
 # `smtplib.SMTPException` is an `OSError`.
@@ -13,6 +12,7 @@ def send_code_mail(email: str, code: str, language: Language) -> None:
 
 
 def enqueue_code_mail(email: str, code: str, language: Language) -> None:
+    # `argsrepr` replaces the arguments in logs and monitoring events.
     send_code_mail.apply_async(  # type: ignore[call-arg]
-        (email, code, language), argsrepr=REDACTED_ARGUMENTS, expires=CODE_LIFETIME.total_seconds()
+        (email, code, language), argsrepr="(redacted)", expires=CODE_LIFETIME.total_seconds()
     )

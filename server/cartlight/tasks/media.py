@@ -1,17 +1,11 @@
-import logging
-from collections.abc import Iterable
 from contextlib import suppress
 from uuid import UUID
 
-import kombu.exceptions
 from celery import shared_task
 
 from cartlight.errors import AccountDeletedError
 from cartlight.extensions import db
-from cartlight.services import accounts
-from cartlight.services.media import files, images
-
-logger = logging.getLogger(__name__)
+from cartlight.services.media import images
 
 
 @shared_task
@@ -21,17 +15,7 @@ def delete_orphaned_images(owner_id: UUID, image_keys: list[UUID]) -> None:
         db.session.commit()
 
 
-def enqueue_image_deletion(owner_id: UUID, image_keys: Iterable[UUID]) -> None:
-    try:
-        delete_orphaned_images.delay(owner_id, list(image_keys))
-    except kombu.exceptions.OperationalError:
-        logger.warning("Redis is unavailable; prune_orphaned_media will delete the images")
-
-
 @shared_task
-def delete_media_of_deleted_account(user_id: UUID) -> None:
-    try:
-        # The lock waits for the deleting transaction, which enqueues this task before its commit.
-        accounts.get_user(user_id, for_update=True)
-    except AccountDeletedError:
-        files.delete_owner_directory(user_id)
+def prune_orphaned_images() -> None:
+    for owner_id, image_keys in images.find_expired_orphans().items():
+        delete_orphaned_images.delay(owner_id, list(image_keys))

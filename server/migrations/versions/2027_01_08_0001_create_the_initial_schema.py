@@ -10,6 +10,12 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "account_cleanups",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("apple_grants", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_account_cleanups")),
+    )
+    op.create_table(
         "sign_in_codes",
         sa.Column("email", sa.Text(), nullable=False),
         sa.Column("code_hash", sa.Text(), nullable=False),
@@ -316,3 +322,4 @@ def downgrade() -> None:
     op.drop_table("apple_grants")
     op.drop_table("users")
     op.drop_table("sign_in_codes")
+    op.drop_table("account_cleanups")

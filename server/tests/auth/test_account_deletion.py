@@ -1,5 +1,7 @@
+import httpx
 import pytest
 
+from cartlight.tasks.accounts import retry_account_cleanups
 from tests.support.backends import list_non_empty_tables, list_tables
 from tests.support.device import Device, get_problem
 from tests.support.factories import (
@@ -12,6 +14,8 @@ from tests.support.factories import (
     build_tag,
 )
 from tests.support.identity_issuer import sign_in_with_apple_grant
+
+REVOKE_PATH = "/apple/auth/revoke"
 
 
 def fill_account(device):
@@ -33,7 +37,7 @@ def test_deletion_leaves_no_row_in_any_table_and_no_file(
     device = Device(app, response.json)
     request_code(EMAIL)
     device.contribute_product(fill_account(device))
-    assert list_non_empty_tables(database) == list_tables(database)
+    assert list_non_empty_tables(database) == list_tables(database) - {"account_cleanups"}
 
     device.request("DELETE", "/account")
     run_queued_tasks()
@@ -52,6 +56,28 @@ def test_deletion_keeps_the_data_of_other_users(device, other_user_device, run_q
 
     assert other_user_device.pull() == before
     assert other_user_device.get_image(image_key).status_code == 200
+
+
+def test_revocation_is_retried_after_an_outage_at_apple(app, client, httpserver, run_queued_tasks):
+    Device(app, sign_in_with_apple_grant(client, httpserver).json).request("DELETE", "/account")
+    httpserver.expect_oneshot_request(REVOKE_PATH).respond_with_data("", 503)
+    with pytest.raises(httpx.HTTPError):
+        run_queued_tasks()
+
+    retry_account_cleanups()
+    run_queued_tasks()
+
+    last_request, last_response = httpserver.log[-1]
+    assert (last_request.path, last_response.status_code) == (REVOKE_PATH, 200)
+
+
+def test_refused_revocation_leaves_no_row(app, client, httpserver, database, run_queued_tasks):
+    Device(app, sign_in_with_apple_grant(client, httpserver).json).request("DELETE", "/account")
+    httpserver.expect_oneshot_request(REVOKE_PATH).respond_with_data("", 400)
+
+    run_queued_tasks()
+
+    assert list_non_empty_tables(database) == set()
 
 
 def test_access_token_of_a_deleted_user_reports_the_deletion(device, create_device):

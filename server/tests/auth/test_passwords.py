@@ -51,6 +51,12 @@ def test_password_length_is_limited(set_password, length, expected_status):
     assert set_password(REGISTER_PATH, "ü" * length).status_code == expected_status
 
 
+def test_password_matches_in_either_unicode_form(client, set_password):
+    set_password(REGISTER_PATH, "Bergk\u00e4se 1")
+
+    assert log_in(client, "Bergka\u0308se 1").status_code == 200
+
+
 def test_wrong_password_is_refused(client, set_password):
     set_password(REGISTER_PATH, PASSWORD)
 

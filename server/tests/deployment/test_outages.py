@@ -1,5 +1,6 @@
 import pytest
 
+from cartlight.tasks.accounts import retry_account_cleanups
 from tests.support.factories import EMAIL, build_delete, build_product
 
 CREDENTIALS = {"email": EMAIL, "password": "correct horse", "language": "en"}
@@ -41,11 +42,17 @@ def test_sign_in_is_unavailable_until_redis_returns(server, redis_proxy, path, e
     assert server.post(path, json=CREDENTIALS).status_code == expected_status
 
 
-def test_account_is_not_deleted_while_its_cleanup_cannot_be_queued(server, redis_proxy, device):
+def test_account_deleted_while_redis_is_down_is_cleaned_up_by_the_schedule(
+    server, redis_proxy, device, media_directory, run_queued_tasks
+):
+    device.upload_image()
     with redis_proxy.simulate_outage():
-        assert get_problem(server.delete("/account", headers=device.headers)) == OUTAGE
+        assert server.delete("/account", headers=device.headers).status_code == 204
 
-    assert server.delete("/account", headers=device.headers).status_code == 204
+    retry_account_cleanups()
+    run_queued_tasks()
+
+    assert list(media_directory.iterdir()) == []
 
 
 def test_sync_is_unavailable_until_postgres_returns(server, postgres_proxy, device):

@@ -1,8 +1,6 @@
 """Sign-in with Google and Apple."""
 
 import logging
-from collections.abc import Sequence
-from uuid import UUID
 
 import httpx
 from pydantic import ValidationError
@@ -65,7 +63,3 @@ def get_or_link_identity(verified: VerifiedIdentity, currency: str | None) -> Id
         identity = Identity(provider=verified.provider, subject=verified.subject, user_id=user.id)
         db.session.add(identity)
     return identity
-
-
-def list_apple_grants(user_id: UUID) -> Sequence[AppleGrant]:
-    return db.session.scalars(select(AppleGrant).where(AppleGrant.user_id == user_id)).all()

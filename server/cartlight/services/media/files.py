@@ -33,8 +33,3 @@ def write_file_atomically(path: Path, content: bytes) -> None:
 def delete_owner_directory(owner_id: UUID) -> None:
     with suppress(FileNotFoundError):
         shutil.rmtree(get_owner_directory(owner_id))
-
-
-def list_owner_ids() -> list[UUID]:
-    directories = get_settings().media_directory.glob("????????-????-????-????-????????????")
-    return [UUID(directory.name) for directory in directories]

@@ -11,7 +11,6 @@ from cartlight.errors import AccountLimitReachedError, NotFoundError
 from cartlight.extensions import db
 from cartlight.models.media import StoredImage
 from cartlight.models.records import ProductRow
-from cartlight.models.user import User
 from cartlight.services import accounts
 from cartlight.services.media import files
 
@@ -81,8 +80,3 @@ def find_expired_orphans() -> dict[UUID, Sequence[UUID]]:
         .group_by(StoredImage.owner_id)
     )
     return dict(db.session.execute(statement).all())
-
-
-def find_deleted_owners() -> set[UUID]:
-    """Return the ids of deleted users who still have a directory."""
-    return set(files.list_owner_ids()).difference(db.session.scalars(select(User.id)))
