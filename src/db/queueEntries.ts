@@ -30,3 +30,9 @@ export function getProductId({ op }: OutboxEntry): string | null {
   if (op.entity === 'product') return op.entityId;
   return op.op === 'upsert' && op.entity === 'purchase' ? op.payload.productId : null;
 }
+
+/** The image that an op gives to a product. */
+export function getAssignedImageKey(op: SyncOp): string | null {
+  if (op.op !== 'upsert' || op.entity !== 'product') return null;
+  return op.changedFields.includes('imageKey') ? (op.payload.imageKey ?? null) : null;
+}

@@ -140,7 +140,9 @@ export function createSession(
     completeSignIn: (tokens) => runTransition(() => completeSignIn(tokens)),
     signOut: () => runTransition(signOut),
     async deleteAccount() {
-      await handle?.account.api.deleteAccount().catch((error: unknown) => {
+      const { status, account } = store.getState();
+      if (!account) throw new Error(`There is no account to delete in status ${status}.`);
+      await account.api.deleteAccount().catch((error: unknown) => {
         // An earlier attempt succeeded, but its reply was lost.
         if (!(error instanceof ApiError && error.code === 'account_deleted')) throw error;
       });

@@ -2,7 +2,7 @@ import { omit, uniq } from 'es-toolkit';
 import { v4 as generateUuid } from 'uuid';
 
 import type { SyncOp } from '../api/wireTypes';
-import type { OutboxEntry, UploadEntry } from '../db/queueEntries';
+import { getAssignedImageKey, type OutboxEntry, type UploadEntry } from '../db/queueEntries';
 import {
   type Entity,
   isLive,
@@ -57,7 +57,7 @@ export function createRecordWriter(replica: Replica, clock: Clock): RecordWriter
       records: [write],
       outboxEntries: [entry],
       removedOutboxEntries: rejectedEntries,
-      uploads: buildUploads(write, changedFields),
+      uploads: buildUploads(entry.op),
     });
     replica.publishRecords();
     editListeners.forEach((listener) => listener());
@@ -104,7 +104,7 @@ function buildOp({ entity, id, record }: RecordWrite, changedFields: string[]): 
   return { ...header, ...body } as SyncOp;
 }
 
-function buildUploads({ id, record }: RecordWrite, changedFields: string[]): UploadEntry[] {
-  const imageKey = 'imageKey' in record && changedFields.includes('imageKey') && record.imageKey;
-  return imageKey ? [{ imageKey, productId: id, ...NO_ATTEMPTS }] : [];
+function buildUploads(op: SyncOp): UploadEntry[] {
+  const imageKey = getAssignedImageKey(op);
+  return imageKey ? [{ imageKey, productId: op.entityId, ...NO_ATTEMPTS }] : [];
 }

@@ -63,6 +63,14 @@ describe('uploads', () => {
     expect(user.images.has(imageKey)).toBe(true);
   });
 
+  it('holds an image back while the server rejects its product', async () => {
+    await device.actions.createProduct({ name: '', rating: 'red', imageKey: await importImage() });
+
+    await device.syncNow();
+
+    expect(network.listRequests(UPLOAD_ROUTE)).toEqual([]);
+  });
+
   it('drops an image that was replaced before its upload', async () => {
     device.setOnline(false);
     const product = await saveProductWithImage();

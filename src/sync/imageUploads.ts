@@ -1,5 +1,5 @@
 import { ApiError } from '../api/ApiError';
-import type { SyncErrorReason, UploadEntry } from '../db/queueEntries';
+import { getAssignedImageKey, type SyncErrorReason, type UploadEntry } from '../db/queueEntries';
 import type { ImageFiles } from '../services/images';
 import { selectProduct } from '../store/collectionSelectors';
 import type { Replica } from '../store/replica';
@@ -14,6 +14,14 @@ export function listReferencedUploads(replica: Replica): UploadEntry[] {
   return uploads.filter(
     ({ imageKey, productId }) => selectProduct(collection, productId)?.imageKey === imageKey,
   );
+}
+
+/** An image waits for the op that refers to it, as the server prunes unreferenced images. */
+function listReadyUploads(replica: Replica): UploadEntry[] {
+  const unsentImageKeys = new Set(
+    replica.queues.getState().outbox.map(({ op }) => getAssignedImageKey(op)),
+  );
+  return listReferencedUploads(replica).filter(({ imageKey }) => !unsentImageKeys.has(imageKey));
 }
 
 /** Returns the function that works through the upload queue. */
@@ -32,7 +40,7 @@ export function createImageUploader(context: SyncContext, files: ImageFiles): ()
   }
 
   async function uploadQueuedImages(): Promise<TaskOutcome> {
-    for (const upload of listReferencedUploads(replica).filter(isSendable)) {
+    for (const upload of listReadyUploads(replica).filter(isSendable)) {
       if (!isOnline(context)) return 'idle';
       const reason = await sendImage(upload.imageKey);
       if (reason === null) {
@@ -42,7 +50,7 @@ export function createImageUploader(context: SyncContext, files: ImageFiles): ()
         await writeQueue.enqueue(() => replica.commit({ uploads }));
       }
     }
-    return listReferencedUploads(replica).every(hasFailed) ? 'idle' : 'retry';
+    return listReadyUploads(replica).every(hasFailed) ? 'idle' : 'retry';
   }
 
   return createRetryingTask(context, uploadQueuedImages);
