@@ -5,7 +5,7 @@ import { connectDevice } from '../testing/connectDevice';
 import { createFlaskUser } from '../testing/flaskUser';
 import { InjectedStorageError } from '../testing/memoryDisk';
 import { getFlaskEndpoints } from './flaskEndpoints';
-import { DEVICE_COUNT, historyArbitrary } from './histories/arbitraries';
+import { DEVICE_COUNT, historyArbitrary, SETUP_STEPS } from './histories/arbitraries';
 import { findViolations } from './histories/oracle';
 import { createStepRunner } from './histories/stepRunner';
 
@@ -29,7 +29,7 @@ async function checkHistory(steps, connections) {
   );
   const devices = connections.map(({ device }) => device);
 
-  for (const step of steps) await stepRunners[step.deviceIndex](step);
+  for (const step of [...SETUP_STEPS, ...steps]) await stepRunners[step.deviceIndex](step);
   // The first round drains every outbox, and the second delivers the result.
   for (const device of [...devices, ...devices]) await device.reconnect();
 

@@ -1,3 +1,4 @@
+import { range } from 'es-toolkit';
 import * as fc from 'fast-check';
 
 export const DEVICE_COUNT = 3;
@@ -5,7 +6,7 @@ export const DEVICE_COUNT = 3;
 const HOUR_MS = 3_600_000;
 
 const EDIT_WEIGHTS = {
-  createProduct: 5,
+  createProduct: 3,
   renameProduct: 3,
   rateProduct: 3,
   writeNotes: 3,
@@ -25,7 +26,7 @@ const EDIT_WEIGHTS = {
   changeCurrency: 1,
 };
 
-const FAULT_WEIGHTS = { none: 6, lostPush: 1, lostPushReply: 2, refusedPush: 1, lostPullReply: 1 };
+const FAULT_WEIGHTS = { none: 6, lostPush: 1, lostPushReply: 3, refusedPush: 3, lostPullReply: 1 };
 
 export type EditKind = keyof typeof EDIT_WEIGHTS;
 export type Fault = keyof typeof FAULT_WEIGHTS;
@@ -66,7 +67,7 @@ function chooseRarely<T, U>(arbitrary: fc.Arbitrary<T>, usualValue: U): fc.Arbit
 
 const editArbitrary: fc.Arbitrary<EditCommand> = fc.record({
   kind: chooseWeighted(EDIT_WEIGHTS),
-  recordIndex: fc.nat(3),
+  recordIndex: fc.oneof(fc.constant(0), fc.nat(5)),
   valueIndex: fc.nat(59),
 });
 
@@ -85,4 +86,22 @@ const stepArbitrary: fc.Arbitrary<Step> = fc.record({
   writesBeforeCrash: chooseRarely(fc.nat(5), null),
 });
 
-export const historyArbitrary = fc.array(stepArbitrary, { minLength: 10, maxLength: 30 });
+function buildSetupStep(deviceIndex: number, kinds: EditKind[] = []): Step {
+  return {
+    deviceIndex,
+    clockShiftMs: 0,
+    edits: kinds.map((kind, index) => ({ kind, recordIndex: index, valueIndex: index })),
+    sync: { fault: 'none', editDuringPush: null, editDuringPull: null },
+    writesBeforeCrash: null,
+  };
+}
+
+/** Gives all devices the same few records, so that the random edits often conflict. */
+export const SETUP_STEPS = [
+  buildSetupStep(0, ['createTag', 'createProduct', 'createProduct', 'createPurchase']),
+  ...range(1, DEVICE_COUNT).map((deviceIndex) => buildSetupStep(deviceIndex)),
+];
+
+export const historyArbitrary = fc.noBias(
+  fc.array(stepArbitrary, { minLength: 10, maxLength: 30 }),
+);
