@@ -49,14 +49,14 @@ export function SignInOptions(): ReactNode {
       {failure && <FailureBanner failure={failure} />}
       <Button
         label={t('auth.welcome.apple')}
-        variant="inverse"
+        variant="apple"
         icon="apple"
         isDisabled={activeRequest === 'google'}
         onPress={() => runRequest('apple', signInWithApple)}
       />
       <Button
         label={t('auth.welcome.google')}
-        variant="outline"
+        variant="google"
         leading={<GoogleMark />}
         isDisabled={activeRequest === 'apple'}
         onPress={() => runRequest('google', signInWithGoogle)}
