@@ -1,3 +1,4 @@
+import appManifest from '../app.json';
 import type { AppConfig } from '../src/services/config';
 
 export const DEV_PORTS = { api: 4000, standIns: 4001, smtp: 4025, metro: 8081 };
@@ -21,6 +22,6 @@ export function buildAppConfig({ apiUrl, standInsUrl }: Endpoints): AppConfig {
     apiUrl,
     openFoodFactsUrl: standInsUrl,
     contactEmail: 'operator@example.com',
-    appVersion: '1.0.0',
+    appVersion: appManifest.expo.version,
   };
 }

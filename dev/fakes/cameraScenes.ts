@@ -11,13 +11,13 @@ export function drawBarcodeScene(isTorchOn: boolean): string {
     .join('');
   return `<svg viewBox="0 0 390 844" preserveAspectRatio="xMidYMid slice">
     <defs>
-      <radialGradient id="light" cx="50%" cy="43%" r="65%">
+      <radialGradient id="light" cx="50%" cy="50%" r="65%">
         <stop offset="0" stop-color="${isTorchOn ? '#C9CCBF' : '#868A80'}"/>
         <stop offset="1" stop-color="#1B1E1A"/>
       </radialGradient>
     </defs>
     <rect width="390" height="844" fill="url(#light)"/>
-    <g transform="translate(195 360) rotate(-3)">
+    <g transform="translate(195 422) rotate(-3)">
       <rect x="-86" y="-52" width="172" height="104" rx="6" fill="#F5F2EA"/>
       <g transform="translate(-64 -36) scale(1.35)" fill="#1D1F1B">${bars}</g>
     </g>

@@ -30,7 +30,7 @@ export function buildSampleProduct(
     packageQuantity: sample.quantity,
     nutrition,
     nutritionBasis: nutrition && getNutritionBasis(sample),
-    ingredientsText: sample.ingredients.en,
+    ingredientsText: sample.ingredients.en.replaceAll('_', ''),
     isOrganic: sample.isOrganic,
     lookupStatus: 'found',
     offFetchedAt: new Date().toISOString(),
