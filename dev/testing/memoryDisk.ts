@@ -33,8 +33,12 @@ export function createMemoryDisk(): MemoryDisk {
     return {
       getAllKeys: async () => [...entries.keys()],
       getItem: async (key) => entries.get(key) ?? null,
-      getMany: async (keys) =>
-        Object.fromEntries(keys.map((key) => [key, entries.get(key) ?? null])),
+      async getMany(keys) {
+        // For a plain object V8 derives a hidden class per key, which would dominate benchmarks.
+        const values: Record<string, string | null> = Object.create(null);
+        for (const key of keys) values[key] = entries.get(key) ?? null;
+        return values;
+      },
       setItem: (key, value) => setMany({ [key]: value }),
       setMany,
       removeItem: (key) => removeMany([key]),
