@@ -29,7 +29,7 @@ test('lookup found', async ({ openApp, capture, t }) => {
     tags: [buildTag({ name: 'snacks' }), buildTag({ name: 'kids' })],
   });
   const { page } = device;
-  await scanBarcode(device, t, SAMPLE_PRODUCTS.truffleCrisps.barcode);
+  await scanBarcode(device, t, SAMPLE_PRODUCTS.darkChocolate.barcode);
   await expect(page.getByText(t('lookup.status.found'))).toBeVisible();
   await capture('new-product-found');
 
@@ -81,13 +81,13 @@ test('manual entry', async ({ openApp, capture, t }) => {
   await capture('new-product-manual');
 
   const barcodeField = page.getByRole('textbox', { name: t('productForm.barcode') });
-  await barcodeField.fill('4012345678902');
-  await pressButton(page, t('common.save'));
-  await capture('new-product-field-errors');
-
   await barcodeField.fill(SAMPLE_PRODUCTS.pesto.barcode);
   await page.getByText(t('rating.youRated.green')).scrollIntoViewIfNeeded();
   await capture('new-product-barcode-owned');
+
+  await barcodeField.fill('4012345678902');
+  await pressButton(page, t('common.save'));
+  await capture('new-product-field-errors');
 });
 
 test('camera', async ({ openApp, capture, t }) => {
