@@ -1,36 +1,26 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet, View } from 'react-native';
 
-import { Banner, Button, Sheet, Text, useConfirmation, useToast } from '../../components';
-import { useSessionActions } from '../../runtime';
+import { Banner, Button, Sheet, Text } from '../../components';
 import { spacing } from '../../theme';
 import { useManageSubscriptionUrl } from './useManageSubscriptionUrl';
 
-export function DeleteAccountSheet({ onClose }: { onClose(): void }): ReactNode {
-  const { t } = useTranslation();
-  const showToast = useToast();
-  const requestConfirmation = useConfirmation();
-  const { deleteAccount } = useSessionActions();
-  const manageUrl = useManageSubscriptionUrl();
-  const [status, setStatus] = useState<'idle' | 'deleting' | 'failed'>('idle');
+export type DeletionStatus = 'idle' | 'deleting' | 'failed';
 
-  async function confirmAndDelete(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('settings.deleteAccount.confirmTitle'),
-      message: t('settings.deleteAccount.confirmMessage'),
-      confirmLabel: t('settings.deleteAccount.confirm'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    setStatus('deleting');
-    try {
-      await deleteAccount();
-      showToast({ message: t('settings.deleteAccount.deleted') });
-    } catch {
-      setStatus('failed');
-    }
-  }
+interface DeleteAccountSheetProps {
+  status: DeletionStatus;
+  onDelete(): void;
+  onClose(): void;
+}
+
+export function DeleteAccountSheet({
+  status,
+  onDelete,
+  onClose,
+}: DeleteAccountSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const manageUrl = useManageSubscriptionUrl();
 
   return (
     <Sheet title={t('settings.deleteAccount.action')} onClose={onClose}>
@@ -60,7 +50,7 @@ export function DeleteAccountSheet({ onClose }: { onClose(): void }): ReactNode 
           label={t('settings.deleteAccount.action')}
           variant="danger"
           isLoading={status === 'deleting'}
-          onPress={() => void confirmAndDelete()}
+          onPress={onDelete}
         />
         <Button
           label={t('settings.deleteAccount.cancel')}

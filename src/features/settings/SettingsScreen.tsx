@@ -8,8 +8,9 @@ import { useAppNavigation } from '../routes';
 import { LegalLinks } from '../shared/LegalLinks';
 import { AccountGroup } from './AccountGroup';
 import { DataGroup } from './DataGroup';
+import { DeleteAccountRow } from './DeleteAccountRow';
 import { PreferencesGroup } from './PreferencesGroup';
-import { SessionGroup } from './SessionGroup';
+import { SignOutRow } from './SignOutRow';
 
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation();
@@ -21,7 +22,10 @@ export function SettingsScreen(): ReactNode {
       <AccountGroup />
       <PreferencesGroup />
       <DataGroup />
-      <SessionGroup />
+      <ListGroup>
+        <SignOutRow />
+        <DeleteAccountRow />
+      </ListGroup>
       <ListGroup title={t('settings.about')}>
         <ListRow
           icon="text-box-outline"

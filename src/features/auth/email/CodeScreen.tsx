@@ -2,15 +2,14 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button, Header, Screen, Text, useToast } from '../../../components';
+import { Button, Text, useToast } from '../../../components';
 import { spacing } from '../../../theme';
 import { isCodeRefusal } from '../authFailure';
-import { FailureBanner } from '../FailureBanner';
 import { useAuthRequest } from '../useAuthRequest';
 import { useCompleteSignIn } from '../useCompleteSignIn';
 import { CodeInput } from './CodeInput';
 import { CODE_LENGTH } from './parseCodeInput';
-import { StepIntroduction } from './StepIntroduction';
+import { StepScreen } from './StepScreen';
 import { useCountdown } from './useCountdown';
 import { useVerification } from './verification';
 
@@ -55,23 +54,25 @@ export function CodeScreen(): ReactNode {
     showToast({ message: t('auth.code.resent') });
   }
 
-  const footer = (
-    <>
-      {failure && !isCodeRefusal(failure.reason) && <FailureBanner failure={failure} />}
-      <Button
-        label={t(`auth.code.submit.${purpose}`)}
-        isLoading={activeRequest === 'submit'}
-        isDisabled={activeRequest === 'resend'}
-        onPress={() => submitCode(code)}
-      />
-    </>
-  );
-
   return (
-    <Screen header={<Header />} footer={footer}>
-      <StepIntroduction title={t('auth.code.title')}>
-        {t('auth.code.introduction')} <Text variant="rowTitle">{email}</Text>
-      </StepIntroduction>
+    <StepScreen
+      title={t('auth.code.title')}
+      introduction={
+        <>
+          {`${t('auth.code.introduction')}\n`}
+          <Text variant="rowTitle">{email}</Text>
+        </>
+      }
+      failure={failure && !isCodeRefusal(failure.reason) ? failure : null}
+      actions={
+        <Button
+          label={t(`auth.code.submit.${purpose}`)}
+          isLoading={activeRequest === 'submit'}
+          isDisabled={activeRequest === 'resend'}
+          onPress={() => submitCode(code)}
+        />
+      }
+    >
       <CodeInput code={code} error={codeError} onChange={changeCode} />
       {resendSeconds > 0 ? (
         <Text variant="label" color="textMuted" style={styles.countdown}>
@@ -88,7 +89,7 @@ export function CodeScreen(): ReactNode {
           style={styles.resendButton}
         />
       )}
-    </Screen>
+    </StepScreen>
   );
 }
 

@@ -15,7 +15,7 @@ interface CredentialFieldsProps {
   /** Has a password manager suggest a password, instead of filling in a stored one. */
   isNewPassword?: boolean;
   onChange(): void;
-  onSubmit(): void;
+  onSubmit(): Promise<unknown>;
 }
 
 /** Both fields share a screen, because password managers fill and save them as a pair. */
@@ -59,7 +59,7 @@ export function CredentialFields({
         autoFocus={isEmailPrefilled}
         enterKeyHint="go"
         onChange={onChange}
-        onSubmitEditing={() => onSubmit()}
+        onSubmitEditing={() => void onSubmit()}
         trailing={
           <IconButton
             icon={isPasswordVisible ? 'eye-off-outline' : 'eye-outline'}

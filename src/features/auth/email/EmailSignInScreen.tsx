@@ -4,16 +4,15 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Header, Screen } from '../../../components';
+import { Button } from '../../../components';
 import { useSession, useSessionActions } from '../../../runtime';
 import { spacing, useIsNarrowLayout } from '../../../theme';
 import type { AuthScreenProps, PasswordPurpose } from '../authRoutes';
-import { FailureBanner } from '../FailureBanner';
 import { useAuthRequest } from '../useAuthRequest';
 import { useCompleteSignIn } from '../useCompleteSignIn';
 import { CredentialFields } from './CredentialFields';
 import { buildSignInSchema } from './credentialSchemas';
-import { StepIntroduction } from './StepIntroduction';
+import { StepScreen } from './StepScreen';
 import { useStartVerification } from './verification';
 
 export function EmailSignInScreen({ navigation }: AuthScreenProps<'EmailSignIn'>): ReactNode {
@@ -54,33 +53,32 @@ export function EmailSignInScreen({ navigation }: AuthScreenProps<'EmailSignIn'>
     navigation.navigate('PasswordSetup', { purpose, email: form.getValues('email') });
   }
 
-  const footer = (
-    <>
-      {failure && <FailureBanner failure={failure} />}
-      <View style={isNarrow ? styles.buttonColumn : styles.buttonRow}>
-        <Button
-          label={t('auth.signIn.requestCode')}
-          variant="outline"
-          isDisabled={activeRequest === 'password'}
-          onPress={requestCode}
-          style={!isNarrow && styles.rowButton}
-        />
-        <Button
-          label={t('auth.signIn.submit')}
-          isLoading={activeRequest === 'password'}
-          isDisabled={activeRequest === 'code'}
-          onPress={submitPassword}
-          style={!isNarrow && styles.rowButton}
-        />
-      </View>
-    </>
+  const actions = (
+    <View style={isNarrow ? styles.buttonColumn : styles.buttonRow}>
+      <Button
+        label={t('auth.signIn.requestCode')}
+        variant="outline"
+        isDisabled={activeRequest === 'password'}
+        onPress={requestCode}
+        style={!isNarrow && styles.rowButton}
+      />
+      <Button
+        label={t('auth.signIn.submit')}
+        isLoading={activeRequest === 'password'}
+        isDisabled={activeRequest === 'code'}
+        onPress={submitPassword}
+        style={!isNarrow && styles.rowButton}
+      />
+    </View>
   );
 
   return (
-    <Screen header={<Header />} footer={footer}>
-      <StepIntroduction title={t('auth.signIn.title')}>
-        {t('auth.signIn.introduction')}
-      </StepIntroduction>
+    <StepScreen
+      title={t('auth.signIn.title')}
+      introduction={t('auth.signIn.introduction')}
+      failure={failure}
+      actions={actions}
+    >
       <CredentialFields form={form} onChange={clearErrors} onSubmit={submitPassword} />
       <View style={styles.links}>
         <Button
@@ -96,7 +94,7 @@ export function EmailSignInScreen({ navigation }: AuthScreenProps<'EmailSignIn'>
           onPress={() => openPasswordSetup('reset')}
         />
       </View>
-    </Screen>
+    </StepScreen>
   );
 }
 

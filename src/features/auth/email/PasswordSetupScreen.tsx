@@ -3,13 +3,12 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Header, Screen } from '../../../components';
+import { Button } from '../../../components';
 import type { AuthScreenProps } from '../authRoutes';
-import { FailureBanner } from '../FailureBanner';
 import { useAuthRequest } from '../useAuthRequest';
 import { CredentialFields } from './CredentialFields';
 import { buildPasswordSetupSchema } from './credentialSchemas';
-import { StepIntroduction } from './StepIntroduction';
+import { StepScreen } from './StepScreen';
 import { useStartVerification } from './verification';
 
 /** Registration and password reset. The password takes effect together with the mailed code. */
@@ -27,23 +26,20 @@ export function PasswordSetupScreen({ route }: AuthScreenProps<'PasswordSetup'>)
     runRequest('code', () => startVerification({ purpose, ...credentials })),
   );
 
-  const footer = (
-    <>
-      {failure && <FailureBanner failure={failure} />}
-      <Button
-        label={t('auth.passwordSetup.submit')}
-        isLoading={activeRequest === 'code'}
-        onPress={requestCode}
-      />
-    </>
-  );
-
   return (
-    <Screen header={<Header />} footer={footer}>
-      <StepIntroduction title={t(`auth.passwordSetup.title.${purpose}`)}>
-        {t(`auth.passwordSetup.introduction.${purpose}`)}
-      </StepIntroduction>
+    <StepScreen
+      title={t(`auth.passwordSetup.title.${purpose}`)}
+      introduction={t(`auth.passwordSetup.introduction.${purpose}`)}
+      failure={failure}
+      actions={
+        <Button
+          label={t('auth.passwordSetup.submit')}
+          isLoading={activeRequest === 'code'}
+          onPress={requestCode}
+        />
+      }
+    >
       <CredentialFields form={form} isNewPassword onChange={clearFailure} onSubmit={requestCode} />
-    </Screen>
+    </StepScreen>
   );
 }

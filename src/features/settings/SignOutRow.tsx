@@ -1,11 +1,12 @@
 import { noop } from 'es-toolkit';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useConfirmation } from '../../components';
+import { ListRow, useConfirmation } from '../../components';
 import { useAccount, useSessionActions } from '../../runtime';
 
-/** Returns a function that signs out after a confirmation, which warns of any unsent changes. */
-export function useSignOut(): () => Promise<void> {
+/** Signs out after a confirmation, which warns of any unsent changes. */
+export function SignOutRow(): ReactNode {
   const { t } = useTranslation();
   const requestConfirmation = useConfirmation();
   const { sync } = useAccount();
@@ -29,12 +30,21 @@ export function useSignOut(): () => Promise<void> {
     });
   }
 
-  return async () => {
+  async function confirmAndSignOut(): Promise<void> {
     if (sync.getState().unsentCount === 0 && !(await confirmSignOut())) return;
     // Read again, because a background lookup can add a change while the first dialog is open.
     const { unsentCount } = sync.getState();
     if (unsentCount > 0 && !(await confirmDataLoss(unsentCount))) return;
     // The session reports a storage failure itself, and shows the recovery screen.
     await signOut().catch(noop);
-  };
+  }
+
+  return (
+    <ListRow
+      icon="logout"
+      title={t('settings.signOut.action')}
+      trailing={null}
+      onPress={() => void confirmAndSignOut()}
+    />
+  );
 }
