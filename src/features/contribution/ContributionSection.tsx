@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, ListGroup, ListRow, Spinner } from '../../components';
+import { Banner, ListGroup, ListRow, Spinner, useAnnouncement } from '../../components';
 import { formatDate } from '../../i18n/format';
 import { useLanguage } from '../../i18n/LanguageProvider';
 import { type Product, useAccount, useCollection, useIsOnline } from '../../runtime';
@@ -23,6 +23,9 @@ export function ContributionSection({ product }: { product: Product }): ReactNod
   const [step, setStep] = useState<'idle' | 'confirming' | 'submitting' | 'submitted'>('idle');
   const disabledReason = getDisabledReason(product, hasOptedIn);
   const status = step === 'submitting' ? 'pending' : contribution?.status;
+  // On a later visit, the outcome would interrupt the announcement of the rating.
+  const isOutcomeAnnounced = step === 'submitted';
+  useAnnouncement(isOutcomeAnnounced && status === 'sent' ? t('contribution.sent') : null);
 
   async function contributeProduct(includeImage: boolean): Promise<void> {
     setStep('submitting');
@@ -65,8 +68,7 @@ export function ContributionSection({ product }: { product: Product }): ReactNod
         <Banner
           icon="alert-circle-outline"
           tone="danger"
-          // On a later visit, an announcement would interrupt the one of the rating.
-          isAnnounced={step === 'submitted'}
+          isAnnounced={isOutcomeAnnounced}
           message={isOnline ? t('contribution.failed') : t('contribution.failedOffline')}
           action={{ label: t('common.retry'), onPress: () => setStep('confirming') }}
         />

@@ -48,7 +48,7 @@ export function CameraNotice({ problem, camera, message }: CameraNoticeProps): R
       <Text variant="bodySmall" color="onCamera" align="center">
         {message ?? t(`scanner.camera.message.${problem}`)}
       </Text>
-      {action && <Button variant="accent" style={styles.action} {...action} />}
+      {action && <Button variant="soft" style={styles.action} {...action} />}
     </ScrollView>
   );
 }

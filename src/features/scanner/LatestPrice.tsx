@@ -7,12 +7,23 @@ import { spacing } from '../../theme';
 import { usePurchaseFormat } from '../purchases/usePurchaseFormat';
 import { usePurchases } from '../purchases/usePurchases';
 
-/** What the user last paid, where and when. Nothing for a product without purchases. */
-export function LatestPrice({ productId }: { productId: string }): ReactNode {
+interface LatestPriceProps {
+  productId: string;
+  /** Shown for a product without purchases. */
+  placeholder?: string;
+}
+
+/** What the user last paid, where and when. */
+export function LatestPrice({ productId, placeholder }: LatestPriceProps): ReactNode {
   const { t } = useTranslation();
   const { formatPurchaseDate, formatPurchasePrice } = usePurchaseFormat();
   const [purchase] = usePurchases(productId);
-  if (!purchase) return null;
+  if (!purchase)
+    return placeholder ? (
+      <Text variant="bodySmall" color="textMuted">
+        {placeholder}
+      </Text>
+    ) : null;
 
   return (
     <View accessible style={styles.line}>

@@ -9,6 +9,8 @@ import { RATING_STYLES } from '../rating/ratings';
 
 interface RatingBannerProps {
   product: Product;
+  /** One line in place of "You rated this …". */
+  subtitle?: string;
   /** Lower and with square corners, as the top of a card. */
   isCompact?: boolean;
   trailing?: ReactNode;
@@ -17,6 +19,7 @@ interface RatingBannerProps {
 /** The answer to a scan. Screen readers speak it when it appears. */
 export function RatingBanner({
   product,
+  subtitle,
   isCompact = false,
   trailing,
 }: RatingBannerProps): ReactNode {
@@ -36,8 +39,8 @@ export function RatingBanner({
         <Text variant="title" color={onFill}>
           {label}
         </Text>
-        <Text variant="label" color={onFill}>
-          {description}
+        <Text variant="label" color={onFill} numberOfLines={subtitle ? 1 : undefined}>
+          {subtitle ?? description}
         </Text>
       </View>
       {trailing}

@@ -6,18 +6,33 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ToastOutlet } from '../../components';
-import { createStyles, radii, sizes, spacing } from '../../theme';
+import { createStyles, radii, spacing } from '../../theme';
 import { DarkHeader } from './DarkHeader';
 
+// The picture extends this far under the header and the panel alike, so that its centre, where
+// the camera focuses, stays in the viewfinder when the card or the keyboard appears.
+const CAMERA_OVERFLOW = 160;
+// Directly below the header.
+const TOAST_OFFSET = 60;
+
 interface ScannerLayoutProps {
-  /** Fills the screen behind everything else. */
   camera: ReactNode;
-  /** The content of the bottom panel, which stays above the keyboard. */
-  input: ReactNode;
+  /** Takes the height that the other parts leave. */
+  viewfinder: ReactNode;
+  controls: ReactNode;
+  /** The top of the bottom panel, which stays above the keyboard. */
+  card: ReactNode;
+  /** The input at the bottom of the panel. */
   children: ReactNode;
 }
 
-export function ScannerLayout({ camera, input, children }: ScannerLayoutProps): ReactNode {
+export function ScannerLayout({
+  camera,
+  viewfinder,
+  controls,
+  card,
+  children,
+}: ScannerLayoutProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -25,37 +40,53 @@ export function ScannerLayout({ camera, input, children }: ScannerLayoutProps): 
   const isFocused = useIsFocused();
 
   return (
-    <View style={styles.screen}>
-      {camera}
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={-insets.bottom}
-        style={styles.overlay}
-      >
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={styles.screen}
+    >
+      <View style={styles.header}>
         <DarkHeader title={t('scanner.title')} onClose={navigation.goBack} />
-        {children}
-        <View style={[styles.panel, { paddingBottom: insets.bottom + spacing.md }]}>{input}</View>
-      </KeyboardAvoidingView>
-      <View style={[styles.toast, { top: insets.top + 2 }]}>{isFocused && <ToastOutlet />}</View>
-    </View>
+      </View>
+      <View style={styles.viewfinder}>
+        <View style={styles.camera}>{camera}</View>
+        {viewfinder}
+      </View>
+      {controls}
+      <View style={[styles.panel, { paddingBottom: insets.bottom }]}>
+        {card}
+        <View style={styles.input}>{children}</View>
+      </View>
+      <View style={[styles.toast, { top: insets.top + TOAST_OFFSET }]}>
+        {isFocused && <ToastOutlet />}
+      </View>
+    </KeyboardAvoidingView>
   );
 }
 
 const useStyles = createStyles((colors) => ({
-  screen: { flex: 1, backgroundColor: colors.cameraBackground },
-  overlay: { flex: 1, pointerEvents: 'box-none' },
+  screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.cameraBackground },
+  header: { zIndex: 1 },
+  viewfinder: { flex: 1 },
+  camera: {
+    position: 'absolute',
+    top: -CAMERA_OVERFLOW,
+    right: 0,
+    bottom: -CAMERA_OVERFLOW,
+    left: 0,
+  },
+  toast: {
+    position: 'absolute',
+    left: spacing.gutter,
+    right: spacing.gutter,
+    pointerEvents: 'box-none',
+  },
   panel: {
-    paddingHorizontal: spacing.gutter,
-    paddingTop: spacing.lg,
+    flexShrink: 1,
+    overflow: 'hidden',
     borderTopLeftRadius: radii.xl,
     borderTopRightRadius: radii.xl,
     backgroundColor: colors.surface,
   },
-  // Over the title, the only part of this screen that is neither a control nor the viewfinder.
-  toast: {
-    position: 'absolute',
-    left: spacing.gutter + sizes.touchTarget + spacing.sm,
-    right: spacing.gutter,
-    pointerEvents: 'box-none',
-  },
+  input: { paddingHorizontal: spacing.gutter, paddingVertical: 14 },
 }));

@@ -80,40 +80,43 @@ export function ScannerScreen({ navigation, route }: ScreenProps<'Scanner'>): Re
           />
         )
       }
-      input={
-        product && trip ? (
-          <PriceEntry
-            product={product}
-            trip={trip}
-            draft={priceDraft}
-            onEditTrip={() => setIsTripSheetOpen(true)}
-          />
+      viewfinder={
+        camera.problem ? (
+          <CameraNotice problem={camera.problem} camera={camera} />
         ) : (
-          <ManualEntry onSubmit={resolveBarcode} />
+          <Viewfinder isPaused={isPaused} />
+        )
+      }
+      controls={
+        <CameraControls
+          isContinuousScan={isContinuousScan}
+          onContinuousScanChange={changeScanMode}
+          hasTorch={camera.hasTorch && !camera.problem}
+          isTorchOn={isTorchOn}
+          onTorchChange={setIsTorchOn}
+          hasUnsavedPrice={hasUnsavedPrice}
+        />
+      }
+      card={
+        product && (
+          <ScanCard
+            product={product}
+            onOpen={() => openDetail(product)}
+            onDismiss={hasUnsavedPrice ? undefined : dismissCard}
+            onAddPrice={trip ? undefined : () => setIsTripSheetOpen(true)}
+          />
         )
       }
     >
-      {camera.problem ? (
-        <CameraNotice problem={camera.problem} camera={camera} />
-      ) : (
-        <Viewfinder isPaused={hasUnsavedPrice} />
-      )}
-      <CameraControls
-        isContinuousScan={isContinuousScan}
-        onContinuousScanChange={changeScanMode}
-        hasTorch={camera.hasTorch && !camera.problem}
-        isTorchOn={isTorchOn}
-        onTorchChange={setIsTorchOn}
-        hasUnsavedPrice={hasUnsavedPrice}
-      />
-      {product && (
-        <ScanCard
-          key={product.id}
+      {product && trip ? (
+        <PriceEntry
           product={product}
-          onOpen={() => openDetail(product)}
-          onDismiss={hasUnsavedPrice ? undefined : dismissCard}
-          onAddPrice={trip ? undefined : () => setIsTripSheetOpen(true)}
+          trip={trip}
+          draft={priceDraft}
+          onEditTrip={() => setIsTripSheetOpen(true)}
         />
+      ) : (
+        <ManualEntry onSubmit={resolveBarcode} />
       )}
       {promptSheet}
       {isTripSheetOpen && (

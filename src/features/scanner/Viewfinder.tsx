@@ -6,9 +6,9 @@ import { createStyles, radii, spacing } from '../../theme';
 import { CameraPill } from './CameraPill';
 
 const MIN_HEIGHT_FOR_FRAME = 64;
-const MIN_HEIGHT_FOR_HINT = 220;
+const MIN_HEIGHT_FOR_HINT = 310;
 
-/** The aiming frame. It gives way to the product card and the keyboard. */
+/** The aiming frame. It shrinks when the product card or the keyboard needs the height. */
 export function Viewfinder({ isPaused }: { isPaused: boolean }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -16,35 +16,28 @@ export function Viewfinder({ isPaused }: { isPaused: boolean }): ReactNode {
 
   return (
     <View onLayout={(event) => setHeight(event.nativeEvent.layout.height)} style={styles.area}>
+      <View style={styles.margin} />
       {height >= MIN_HEIGHT_FOR_FRAME && (
         <View style={[styles.frame, isPaused && styles.pausedFrame]} />
       )}
-      {height >= MIN_HEIGHT_FOR_HINT && !isPaused && (
-        <View style={styles.hint}>
-          <CameraPill label={t('scanner.aimHint')} />
-        </View>
-      )}
+      <View style={styles.margin}>
+        {height >= MIN_HEIGHT_FOR_HINT && !isPaused && <CameraPill label={t('scanner.aimHint')} />}
+      </View>
     </View>
   );
 }
 
 const useStyles = createStyles((colors) => ({
-  area: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: spacing.gutter,
-    pointerEvents: 'none',
-  },
+  area: { flex: 1, alignItems: 'center', paddingHorizontal: spacing.gutter, pointerEvents: 'none' },
+  margin: { flex: 1, flexDirection: 'row', alignItems: 'flex-start' },
   frame: {
     flexShrink: 1,
     width: '84%',
     height: 180,
-    marginVertical: spacing.md,
+    marginVertical: 14,
     borderWidth: 3,
     borderColor: colors.onCamera,
     borderRadius: radii.lg,
   },
   pausedFrame: { borderColor: colors.cameraBorder },
-  hint: { marginVertical: spacing.md },
 }));

@@ -12,26 +12,31 @@ import { ProductImage, useProductImageUri } from '../ProductImage';
 import { ProductTitle } from '../ProductTitle';
 import { RatingButton } from './RatingButton';
 
-const MIN_WIDTH_FOR_LARGE_IMAGE = 360;
+const MIN_REGULAR_WIDTH = 360;
 
 /** The picture, name, rating, latest price, notes and tags. */
 export function ProductOverview({ product }: { product: Product }): ReactNode {
   const styles = useStyles();
   const isPremium = useIsPremium();
   const tags = useCollection(useShallow((state) => selectTags(state, product.tagIds)));
+  const isNarrow = useIsNarrowLayout(MIN_REGULAR_WIDTH);
+  const badges = (
+    <View style={styles.badges}>
+      <RatingButton product={product} />
+      {isPremium && product.isOrganic && <OrganicBadge />}
+    </View>
+  );
 
   return (
     <View style={styles.overview}>
       <View style={styles.identity}>
-        <ImageButton product={product} />
+        <ImageButton product={product} size={isNarrow ? 72 : 112} />
         <View style={styles.titleColumn}>
           <ProductTitle product={product} isHeading />
-          <View style={styles.badges}>
-            <RatingButton product={product} />
-            {isPremium && product.isOrganic && <OrganicBadge />}
-          </View>
+          {!isNarrow && badges}
         </View>
       </View>
+      {isNarrow && badges}
       <LatestPrice productId={product.id} />
       {product.notes ? <Text selectable>{product.notes}</Text> : null}
       {tags.length > 0 && (
@@ -45,11 +50,10 @@ export function ProductOverview({ product }: { product: Product }): ReactNode {
   );
 }
 
-function ImageButton({ product }: { product: Product }): ReactNode {
+function ImageButton({ product, size }: { product: Product; size: number }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const hasImage = useProductImageUri(product) !== null;
-  const size = useIsNarrowLayout(MIN_WIDTH_FOR_LARGE_IMAGE) ? 84 : 112;
   const image = <ProductImage product={product} size={size} />;
   if (!hasImage) return image;
 

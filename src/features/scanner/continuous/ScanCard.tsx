@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
-import { Button, Card, Icon, Text, Touchable } from '../../../components';
+import { Button, Divider, Icon, Text, Touchable } from '../../../components';
 import type { Product } from '../../../runtime';
-import { radii, sizes, spacing } from '../../../theme';
+import { sizes, spacing } from '../../../theme';
 import { ProductSummary } from '../../products/ProductSummary';
 import { RATING_STYLES } from '../../rating/ratings';
 import { LatestPrice } from '../LatestPrice';
@@ -19,9 +20,10 @@ interface ScanCardProps {
   onAddPrice: (() => void) | undefined;
 }
 
-/** The scanned product over the live camera. It scrolls where the keyboard leaves too little room. */
+/** The scanned product over the live camera. It collapses above the keyboard, to leave room to aim. */
 export function ScanCard({ product, onOpen, onDismiss, onAddPrice }: ScanCardProps): ReactNode {
   const { t } = useTranslation();
+  const isCollapsed = useKeyboardState((keyboard) => keyboard.isVisible);
   const dismissButton = onDismiss && (
     <Touchable
       accessibilityRole="button"
@@ -34,52 +36,62 @@ export function ScanCard({ product, onOpen, onDismiss, onAddPrice }: ScanCardPro
   );
 
   return (
-    <ScrollView
-      alwaysBounceVertical={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scrollView}
-    >
-      <Card isFlush style={styles.card}>
-        <RatingBanner product={product} isCompact trailing={dismissButton} />
-        <Touchable accessibilityRole="button" onPress={onOpen} style={styles.body}>
-          <ProductSummary product={product} />
-          <LatestPrice productId={product.id} />
-          {product.notes ? (
-            <Text variant="bodySmall" numberOfLines={2}>
-              {product.notes}
-            </Text>
-          ) : null}
-        </Touchable>
-        {onAddPrice && (
-          <Button
-            label={t('scanner.card.addPrice')}
-            icon="plus"
-            variant="soft"
-            isCompact
-            onPress={onAddPrice}
-            style={styles.addPriceButton}
-          />
+    <>
+      <RatingBanner
+        product={product}
+        subtitle={isCollapsed ? product.name : undefined}
+        isCompact
+        trailing={dismissButton}
+      />
+      <ScrollView
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.body}
+        style={styles.scrollView}
+      >
+        {!isCollapsed && (
+          <Touchable accessibilityRole="button" onPress={onOpen} style={styles.row}>
+            <View style={styles.column}>
+              <ProductSummary product={product} />
+              {product.notes ? (
+                <Text variant="bodySmall" numberOfLines={2}>
+                  {product.notes}
+                </Text>
+              ) : null}
+            </View>
+            <Icon name="chevron-right" color="textMuted" />
+          </Touchable>
         )}
-      </Card>
-    </ScrollView>
+        <View style={styles.row}>
+          <View style={styles.column}>
+            <LatestPrice productId={product.id} placeholder={t('scanner.price.none')} />
+          </View>
+          {onAddPrice && (
+            <Button
+              label={t('scanner.card.addPrice')}
+              icon="plus"
+              variant="soft"
+              isCompact
+              onPress={onAddPrice}
+            />
+          )}
+        </View>
+      </ScrollView>
+      <Divider />
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  scrollView: {
-    flexGrow: 0,
-    marginHorizontal: spacing.gutter,
-    marginBottom: spacing.md,
-    borderRadius: radii.lg,
-  },
-  card: { borderWidth: 0 },
   dismissButton: {
     alignItems: 'center',
     justifyContent: 'center',
     width: sizes.touchTarget,
     height: sizes.touchTarget,
-    marginHorizontal: -spacing.md,
+    marginHorizontal: -10,
   },
-  body: { gap: 6, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  addPriceButton: { marginHorizontal: spacing.md, marginBottom: spacing.md },
+  scrollView: { flexGrow: 0 },
+  body: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingVertical: 10 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  column: { flex: 1, gap: spacing.sm },
 });
