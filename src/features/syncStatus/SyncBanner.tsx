@@ -1,7 +1,7 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '../../components';
+import { Banner, type BannerProps } from '../../components';
 import { useIsOnline, useSyncStatus } from '../../runtime';
 import { useAppNavigation } from '../routes';
 import { getSyncCondition } from './syncCondition';
@@ -12,22 +12,30 @@ const WAITING_BANNER_DELAY_MS = 5000;
 
 /** The most urgent sync problem of the account. Renders nothing while syncing works. */
 export function SyncBanner(): ReactNode {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const isOnline = useIsOnline();
   const condition = useSyncStatus(getSyncCondition);
-  const summary = useSyncSummary();
-  const action = { label: t('sync.details'), onPress: () => navigation.navigate('SyncStatus') };
 
-  if (condition === 'failed') {
-    return <Banner tone="danger" icon="cloud-alert-outline" message={summary} action={action} />;
-  }
+  if (condition === 'failed') return <SummaryBanner tone="danger" icon="cloud-alert-outline" />;
   if (!isOnline) return <OfflineBanner />;
   if (condition !== 'waiting') return null;
   return (
     <Delayed delayMs={WAITING_BANNER_DELAY_MS}>
-      <Banner icon="cloud-upload-outline" message={summary} action={action} />
+      <SummaryBanner icon="cloud-upload-outline" />
     </Delayed>
+  );
+}
+
+function SummaryBanner(props: Pick<BannerProps, 'icon' | 'tone'>): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const summary = useSyncSummary();
+
+  return (
+    <Banner
+      message={summary}
+      action={{ label: t('sync.details'), onPress: () => navigation.navigate('SyncStatus') }}
+      {...props}
+    />
   );
 }
 

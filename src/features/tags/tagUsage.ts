@@ -1,6 +1,7 @@
 import type { Tag } from '../../db/records';
-import { selectTags } from '../../store/collectionSelectors';
+import { resolveId } from '../../store/collectionSelectors';
 import type { CollectionState } from '../../store/collectionState';
+import { sortByName } from '../products/list/nameOrder';
 import { getTagSearchText, splitQuery } from '../products/list/searchText';
 
 export interface TagUsage {
@@ -8,20 +9,43 @@ export interface TagUsage {
   productCount: number;
 }
 
-/** The usage of each of `tags`, in their order. */
-export function countTagUsages(state: CollectionState, tags: readonly Tag[]): TagUsage[] {
-  const usages = new Map(tags.map((tag) => [tag.id, { tag, productCount: 0 }]));
-  const isMerged = (tagId: string): boolean => state.mergedIntoIds.has(tagId);
-  function countUse(tagId: string): void {
-    const usage = usages.get(tagId);
-    if (usage) usage.productCount++;
+interface CachedUsages {
+  products: CollectionState['products'];
+  usages: TagUsage[];
+}
+
+// Several mounted screens select the usages, and share one count per edit.
+const usageCache = new WeakMap<CollectionState['tags'], CachedUsages>();
+
+/** Every tag with the number of its products, ordered by name. */
+export function selectTagUsages(state: CollectionState): TagUsage[] {
+  const cached = usageCache.get(state.tags);
+  if (cached?.products === state.products) return cached.usages;
+
+  const sortedTags = cached?.usages.map(({ tag }) => tag) ?? sortByName(state.tags.values());
+  const usages = countUsages(state, sortedTags);
+  usageCache.set(state.tags, { products: state.products, usages });
+  return usages;
+}
+
+function countUsages(state: CollectionState, tags: Tag[]): TagUsage[] {
+  const counters = tags.map((tag) => ({ tag, productCount: 0, lastProductId: '' }));
+  const countersByTagId = new Map(counters.map((counter) => [counter.tag.id, counter]));
+  for (const mergedId of state.mergedIntoIds.keys()) {
+    const counter = countersByTagId.get(resolveId(state, mergedId));
+    if (counter) countersByTagId.set(mergedId, counter);
   }
 
-  state.products.forEach(({ tagIds }) => {
-    if (tagIds.some(isMerged)) selectTags(state, tagIds).forEach((tag) => countUse(tag.id));
-    else tagIds.forEach(countUse);
+  state.products.forEach(({ tagIds }, productId) => {
+    tagIds.forEach((tagId) => {
+      const counter = countersByTagId.get(tagId);
+      // A product that has both a tag and its merged duplicate counts once.
+      if (!counter || counter.lastProductId === productId) return;
+      counter.lastProductId = productId;
+      counter.productCount++;
+    });
   });
-  return [...usages.values()];
+  return counters.map(({ tag, productCount }) => ({ tag, productCount }));
 }
 
 /** Omits unused tags. Equally used tags keep their order. */

@@ -22,7 +22,7 @@ export function AddProductButton(): ReactNode {
         style={[styles.segment, styles.manualSegment]}
       >
         <Icon name="pencil-outline" color="primary" size={20} />
-        {!isNarrow && <Text variant="label">{t('products.addManually')}</Text>}
+        {!isNarrow && <Text variant="label">{t('products.addManuallyShort')}</Text>}
       </Touchable>
       <Touchable
         accessibilityRole="button"

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Card, EmptyState, useAnnouncement } from '../../../components';
+import { Button, Card, EmptyState, Text, useAnnouncement } from '../../../components';
 import { useIsOnline } from '../../../runtime';
 import { radii, sizes, spacing } from '../../../theme';
 import { RatingIcon } from '../../rating/RatingIcon';
@@ -25,7 +25,7 @@ export function NoProducts(): ReactNode {
             decoration={
               <Card style={styles.ratings}>
                 {RATINGS.map((rating) => (
-                  <RatingIcon key={rating} rating={rating} size={30} />
+                  <RatingIcon key={rating} rating={rating} size={26} />
                 ))}
               </Card>
             }
@@ -68,23 +68,35 @@ export function FirstSyncFailure(): ReactNode {
   );
 }
 
+/** Has no illustration, so that its button stays above the keyboard. */
 export function NoMatches({ onClear }: { onClear(): void }): ReactNode {
   const { t } = useTranslation();
   useAnnouncement(t('products.noMatches.title'));
 
   return (
-    <EmptyState
-      icon="magnify"
-      title={t('products.noMatches.title')}
-      message={t('products.noMatches.message')}
-      action={{ label: t('products.noMatches.clear'), variant: 'soft', onPress: onClear }}
-    />
+    <View style={styles.noMatches}>
+      <Text role="heading" variant="title" align="center">
+        {t('products.noMatches.title')}
+      </Text>
+      <Text variant="bodySmall" color="textMuted" align="center">
+        {t('products.noMatches.message')}
+      </Text>
+      <Button
+        label={t('products.noMatches.clear')}
+        icon="filter-remove-outline"
+        variant="soft"
+        onPress={onClear}
+        style={styles.clearButton}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   centered: { flexGrow: 1, justifyContent: 'center' },
   aboveFloatingButton: { paddingBottom: sizes.control },
-  ratings: { flexDirection: 'row', gap: spacing.xs, padding: spacing.sm, borderRadius: radii.pill },
+  ratings: { flexDirection: 'row', gap: spacing.xs, padding: spacing.xs, borderRadius: radii.pill },
+  noMatches: { alignItems: 'center', gap: spacing.sm, padding: spacing.xl },
+  clearButton: { marginTop: spacing.sm, paddingHorizontal: spacing.xl },
   secondaryAction: { alignSelf: 'center', marginTop: -spacing.sm },
 });

@@ -6,6 +6,7 @@ import { Skeleton } from '../../../components';
 import { radii, spacing } from '../../../theme';
 import { ROW_IMAGE_SIZE, RowCard } from './ProductRow';
 
+const CHIP_WIDTHS = ['13%', '18%', '17%', '16%', '24%'] as const;
 const NAME_WIDTHS = ['80%', '60%', '70%', '85%', '55%', '75%'] as const;
 
 export function ProductListSkeleton(): ReactNode {
@@ -14,6 +15,11 @@ export function ProductListSkeleton(): ReactNode {
   return (
     <View accessible role="progressbar" aria-label={t('products.loading')} style={styles.list}>
       <Skeleton width="100%" height={48} borderRadius={radii.xl} />
+      <View style={styles.chips}>
+        {CHIP_WIDTHS.map((chipWidth) => (
+          <Skeleton key={chipWidth} width={chipWidth} height={36} borderRadius={radii.pill} />
+        ))}
+      </View>
       {NAME_WIDTHS.map((nameWidth) => (
         <RowCard key={nameWidth}>
           <Skeleton width={ROW_IMAGE_SIZE} height={ROW_IMAGE_SIZE} borderRadius={radii.md} />
@@ -31,5 +37,6 @@ export function ProductListSkeleton(): ReactNode {
 
 const styles = StyleSheet.create({
   list: { gap: spacing.sm },
+  chips: { flexDirection: 'row', justifyContent: 'space-between', marginBottom: spacing.xs },
   lines: { flex: 1, gap: spacing.sm },
 });

@@ -39,17 +39,25 @@ function updateEntries(previous: Snapshot, state: CollectionState): readonly Lis
 
   const changedTagIds = findChangedTagIds(previous.state, state);
   const isChangedTag = (tagId: string): boolean => changedTagIds.has(tagId);
-  const isUnchangedIn = (products: CollectionState['products'], product: Product): boolean =>
-    products.get(product.id) === product &&
-    (changedTagIds.size === 0 || !product.tagIds.some(isChangedTag));
-
-  const keptEntries = previous.entries.filter(({ product }) =>
-    isUnchangedIn(state.products, product),
-  );
   const newEntries: ListEntry[] = [];
-  state.products.forEach((product) => {
-    if (!isUnchangedIn(previousProducts, product)) newEntries.push(createEntry(state, product));
+  const outdatedProducts = new Set<Product>();
+  let retainedIdCount = 0;
+
+  state.products.forEach((product, id) => {
+    const previousProduct = previousProducts.get(id);
+    if (previousProduct) retainedIdCount++;
+    const hasChangedTag = changedTagIds.size > 0 && product.tagIds.some(isChangedTag);
+    if (product === previousProduct && !hasChangedTag) return;
+    if (previousProduct) outdatedProducts.add(previousProduct);
+    newEntries.push(createEntry(state, product));
   });
+  if (retainedIdCount < previousProducts.size) {
+    previousProducts.forEach((product, id) => {
+      if (!state.products.has(id)) outdatedProducts.add(product);
+    });
+  }
+
+  const keptEntries = previous.entries.filter((entry) => !outdatedProducts.has(entry.product));
   return mergeEntries(keptEntries, newEntries, previous.sortOrder);
 }
 

@@ -1,40 +1,51 @@
-import { uniq } from 'es-toolkit';
-
-import { toGtin14 } from '../../../lib/gtin';
 import { parseBarcode } from '../../scanner/parseBarcode';
 import type { ListEntry } from './listEntry';
-import { getSearchText, splitQuery } from './searchText';
+import { indexEntry, splitQuery } from './searchText';
+
+type Matcher = (entry: ListEntry) => boolean;
 
 // A shorter number, such as the 70 of "Dark chocolate 70%", occurs in too many barcodes.
 const BARCODE_FRAGMENT = /^\d{4,}$/;
 
 /** Keeps the entries that contain every word of `query`, in any field and any order. */
 export function searchEntries(entries: readonly ListEntry[], query: string): readonly ListEntry[] {
-  return parseTerms(query).reduce((matches, term) => matches.filter(buildMatcher(term)), entries);
+  return buildMatchers(splitQuery(query)).reduce(
+    (matches, isMatch) => matches.filter(isMatch),
+    entries,
+  );
 }
 
-function parseTerms(query: string): string[] {
-  const words = splitQuery(query);
-  // Groups of digits are one barcode, typed as it is printed.
-  if (BARCODE_FRAGMENT.test(words.join(''))) return [words.join(' ')];
+function buildMatchers(words: string[]): Matcher[] {
+  // A query of only digits is one barcode, typed in its printed groups.
+  if (BARCODE_FRAGMENT.test(words.join(''))) return [buildNumberMatcher(words)];
+
   // The longest word usually leaves the fewest entries for the others to test.
-  return uniq(words).sort((first, second) => second.length - first.length);
+  return words
+    .sort((first, second) => second.length - first.length)
+    .map((word) =>
+      BARCODE_FRAGMENT.test(word) ? buildNumberMatcher([word]) : buildTextMatcher(word),
+    );
 }
 
-function buildMatcher(term: string): (entry: ListEntry) => boolean {
-  const matchesText = (entry: ListEntry): boolean => getSearchText(entry).includes(term);
-  const digits = term.replaceAll(' ', '');
-  if (!BARCODE_FRAGMENT.test(digits)) return matchesText;
+function buildTextMatcher(text: string): Matcher {
+  return (entry) => (entry.searchText ?? indexEntry(entry)).includes(text);
+}
 
-  const expandedUpcE = findExpandedUpcE(digits);
+/** Matches a barcode that contains the digits, and a text that contains each group. */
+function buildNumberMatcher(digitGroups: string[]): Matcher {
+  const digits = digitGroups.join('');
+  const storedCodes = listStoredCodes(digits);
   return (entry) => {
-    const gtin14 = entry.product.barcode ? toGtin14(entry.product.barcode) : '';
-    return gtin14.includes(digits) || gtin14 === expandedUpcE || matchesText(entry);
+    const barcode = entry.product.barcode ?? '';
+    if (barcode.includes(digits) || storedCodes.includes(barcode)) return true;
+    const searchText = entry.searchText ?? indexEntry(entry);
+    return digitGroups.every((group) => searchText.includes(group));
   };
 }
 
-/** UPC-E is the only spelling of a barcode that is not a substring of its GTIN-14. */
-function findExpandedUpcE(digits: string): string | undefined {
-  const barcode = parseBarcode(digits, 'upc-e');
-  return 'error' in barcode ? undefined : barcode.gtin14;
+/** How a complete barcode is stored, which differs from `digits` for UPC-E and for zero padding. */
+function listStoredCodes(digits: string): string[] {
+  return [parseBarcode(digits), parseBarcode(digits, 'upc-e')].flatMap((barcode) =>
+    'error' in barcode ? [] : barcode.lookupCode,
+  );
 }

@@ -5,8 +5,9 @@ import { foldText } from './foldText';
 import type { ListEntry } from './listEntry';
 
 const INDEXING_BATCH_SIZE = 100;
-// A point or comma before a digit is a decimal mark.
+// A point or comma before a digit is a decimal mark, and separates nothing.
 const WORD_SEPARATORS = /[\s"„“”()/&+;:!?\u200b-\u2015\u202a-\u202e-]|[.,](?!\d)/;
+const SPACE_BEFORE_UNIT = /(\d)\s(?=%|(?:k?g|[cm]?l)\b)/g;
 const APOSTROPHES_AND_HYPHENS = /['`´‘’\u00ad\u2010-\u2015-]/g;
 
 const tagSearchTexts = new WeakMap<Tag, string>();
@@ -22,7 +23,8 @@ export function getTagSearchText(tag: Tag): string {
   return searchText;
 }
 
-export function getSearchText(entry: ListEntry): string {
+/** Returns the entry's search text, which the first call builds and stores. */
+export function indexEntry(entry: ListEntry): string {
   return (entry.searchText ??= buildEntrySearchText(entry));
 }
 
@@ -35,7 +37,7 @@ export async function indexEntries(
   for (const batch of chunk(pendingEntries, INDEXING_BATCH_SIZE)) {
     await delay(0);
     if (signal?.aborted) return;
-    batch.forEach(getSearchText);
+    batch.forEach(indexEntry);
   }
 }
 
@@ -54,5 +56,8 @@ function buildSearchText(text: string): string {
 }
 
 function foldSearchText(text: string): string {
-  return foldText(text).replace(APOSTROPHES_AND_HYPHENS, '').replaceAll(',', '.');
+  return foldText(text)
+    .replace(APOSTROPHES_AND_HYPHENS, '')
+    .replace(SPACE_BEFORE_UNIT, '$1')
+    .replaceAll(',', '.');
 }

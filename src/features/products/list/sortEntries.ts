@@ -33,17 +33,27 @@ export function mergeEntries(
   sortOrder: SortOrder,
 ): ListEntry[] {
   const compareEntries = COMPARATORS[sortOrder];
-  const pendingEntries = sortEntries(newEntries, sortOrder).reverse();
   const mergedEntries: ListEntry[] = [];
-  let pendingEntry = pendingEntries.pop();
-  sortedEntries.forEach((entry) => {
-    while (pendingEntry && compareEntries(pendingEntry, entry) < 0) {
-      mergedEntries.push(pendingEntry);
-      pendingEntry = pendingEntries.pop();
-    }
-    mergedEntries.push(entry);
-  });
-  return mergedEntries.concat(pendingEntry ?? [], pendingEntries.reverse());
+  let copiedCount = 0;
+  for (const newEntry of sortEntries(newEntries, sortOrder)) {
+    const index = findPartitionIndex(sortedEntries, (entry) => compareEntries(entry, newEntry) < 0);
+    sortedEntries.slice(copiedCount, index).forEach((entry) => mergedEntries.push(entry));
+    mergedEntries.push(newEntry);
+    copiedCount = index;
+  }
+  return mergedEntries.concat(sortedEntries.slice(copiedCount));
+}
+
+/** Binary search for the first index at which `isBefore` is false. */
+function findPartitionIndex<T>(items: readonly T[], isBefore: (item: T) => boolean): number {
+  let low = 0;
+  let high = items.length;
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    if (isBefore(items[middle] as T)) low = middle + 1;
+    else high = middle;
+  }
+  return low;
 }
 
 export function sortEntries(entries: readonly ListEntry[], sortOrder: SortOrder): ListEntry[] {
