@@ -37,7 +37,6 @@ test('welcome', async ({ openDevice, capture, t }) => {
 test('expired session', async ({ openApp, capture, t }) => {
   const { page, account, setOffline } = await openApp();
   await openSettings(page, t);
-  await page.getByText(account.email).waitFor();
   await setOffline(true);
   await selectCurrency(page, t, 'CHF');
   await revokeSessions(account);

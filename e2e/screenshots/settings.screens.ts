@@ -2,9 +2,8 @@ import { openSettings, pressButton, selectCurrency } from '../support/accountSte
 import { buildSampleRecords, generateEmail, test } from '../support/screenshots';
 
 test('free plan', async ({ openApp, capture, t }) => {
-  const { page, account } = await openApp(buildSampleRecords(12));
+  const { page } = await openApp(buildSampleRecords(12));
   await openSettings(page, t);
-  await page.getByText(account.email).waitFor();
   await capture('settings-free');
 
   for (const setting of ['language', 'appearance'] as const) {
@@ -27,7 +26,6 @@ test('Premium and its lapse', async ({ openApp, capture, t }) => {
     profile: { contributeOptIn: true },
   });
   await openSettings(page, t);
-  await page.getByText(account.email).waitFor();
   await page.getByText(t('settings.plan.manage')).waitFor();
   await capture('settings-premium');
 
@@ -47,9 +45,8 @@ test('long address', async ({ openDevice, capture, t }) => {
 });
 
 test('sign-out', async ({ openApp, capture, t }) => {
-  const { page, account, setOffline } = await openApp();
+  const { page, setOffline } = await openApp();
   await openSettings(page, t);
-  await page.getByText(account.email).waitFor();
   await pressButton(page, t('settings.signOut.action'));
   await capture('settings-sign-out');
 

@@ -109,5 +109,5 @@ const styles = StyleSheet.create({
   },
   buttonRow: { flexDirection: 'row', gap: spacing.md },
   buttonColumn: { gap: spacing.sm },
-  rowButton: { flex: 1 },
+  rowButton: { flex: 1, paddingHorizontal: spacing.sm },
 });

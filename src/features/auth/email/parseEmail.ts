@@ -1,6 +1,6 @@
 export type EmailResult =
   | { email: string }
-  | { error: 'empty' | 'missingAt' | 'containsSpace' | 'incomplete' }
+  | { error: 'empty' | 'missingAt' | 'containsSpace' | 'containsComma' | 'incomplete' }
   | { error: 'invalidCharacter'; character: string };
 
 const FORMAT_CHARACTERS = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060\ufeff]/g;
@@ -27,6 +27,7 @@ export function parseEmail(text: string): EmailResult {
   const atIndex = email.indexOf('@');
   if (atIndex === -1) return { error: 'missingAt' };
   if (/\s/.test(email)) return { error: 'containsSpace' };
+  if (email.includes(',')) return { error: 'containsComma' };
 
   const localPart = email.slice(0, atIndex);
   const domain = email.slice(atIndex + 1);

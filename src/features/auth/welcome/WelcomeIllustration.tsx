@@ -6,6 +6,7 @@ import { Svg } from 'react-native-svg';
 import { Text } from '../../../components';
 import { createStyles, radii, shadows, spacing } from '../../../theme';
 import { RatingIcon } from '../../rating/RatingIcon';
+import { CARD_GAP, CARD_SIZE, fitCards } from './fitCards';
 import { BagArtwork, CartonArtwork, JarArtwork } from './PackageArtwork';
 
 const CARDS = [
@@ -15,29 +16,20 @@ const CARDS = [
 ] as const;
 
 const ARTWORK_SIZE = 58;
-/** The height of the cards at scale 1, with their margins. */
-const FULL_HEIGHT = 290;
-const MIN_LEGIBLE_SCALE = 0.5;
 
-/** Three rated products. It shrinks to the height that the screen has left, or stays empty. */
+/** Up to three rated products, fitted into the space that the rest of the screen leaves. */
 export function WelcomeIllustration(): ReactNode {
   const styles = useStyles();
-  const [availableHeight, setAvailableHeight] = useState(0);
-  const scale = Math.min(1, availableHeight / FULL_HEIGHT);
+  const [frame, setFrame] = useState({ width: 0, height: 0 });
+  const { cardCount, scale } = fitCards(frame, CARDS.length);
 
   return (
-    <View
-      aria-hidden
-      onLayout={(event) => setAvailableHeight(event.nativeEvent.layout.height)}
-      style={styles.frame}
-    >
-      {scale >= MIN_LEGIBLE_SCALE && (
-        <View style={[styles.cards, { transform: [{ scale }] }]}>
-          {CARDS.map((card) => (
-            <ProductCard key={card.name} {...card} />
-          ))}
-        </View>
-      )}
+    <View aria-hidden onLayout={(event) => setFrame(event.nativeEvent.layout)} style={styles.frame}>
+      <View style={[styles.cards, { transform: [{ scale }] }]}>
+        {CARDS.slice(0, cardCount).map((card) => (
+          <ProductCard key={card.name} {...card} />
+        ))}
+      </View>
     </View>
   );
 }
@@ -68,12 +60,13 @@ function ProductCard({ name, brand, rating, tilt, Artwork }: (typeof CARDS)[numb
 
 const useStyles = createStyles((colors) => ({
   frame: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', minHeight: spacing.sm },
-  cards: { position: 'absolute', gap: spacing.sm, width: '94%', maxWidth: 360 },
+  cards: { position: 'absolute', gap: CARD_GAP },
   card: {
+    ...CARD_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    padding: 10,
+    paddingStart: 10,
     paddingEnd: spacing.lg,
     borderWidth: 1,
     borderColor: colors.border,
