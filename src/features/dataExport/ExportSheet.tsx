@@ -42,11 +42,13 @@ export function ExportSheet({ onClose }: { onClose(): void }): ReactNode {
     setPendingKind(null);
   }
 
-  function getRowProps(kind: ExportKind): ListRowProps {
+  function getRowProps(kind: ExportKind, rowCount?: number): ListRowProps {
+    const isDisabled = rowCount === 0;
+    const shareIcon = !isDisabled && <Icon name="export-variant" color="textMuted" />;
     return {
       title: t(`dataExport.kinds.${kind}`),
-      trailing:
-        kind === pendingKind ? <Spinner /> : <Icon name="export-variant" color="textMuted" />,
+      isDisabled,
+      trailing: kind === pendingKind ? <Spinner /> : shareIcon,
       onPress: () => shareExport(kind),
     };
   }
@@ -58,14 +60,12 @@ export function ExportSheet({ onClose }: { onClose(): void }): ReactNode {
         <ListRow
           icon="basket-outline"
           subtitle={t('dataExport.productCount', { count: productCount })}
-          isDisabled={productCount === 0}
-          {...getRowProps('products')}
+          {...getRowProps('products', productCount)}
         />
         <ListRow
           icon="storefront-outline"
           subtitle={t('dataExport.purchaseCount', { count: purchaseCount })}
-          isDisabled={purchaseCount === 0}
-          {...getRowProps('purchases')}
+          {...getRowProps('purchases', purchaseCount)}
         />
         <ListRow
           icon="code-json"

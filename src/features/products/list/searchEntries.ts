@@ -1,3 +1,5 @@
+import { uniq } from 'es-toolkit';
+
 import { parseBarcode } from '../../scanner/parseBarcode';
 import type { ListEntry } from './listEntry';
 import { indexEntry, splitQuery } from './searchText';
@@ -20,7 +22,7 @@ function buildMatchers(words: string[]): Matcher[] {
   if (BARCODE_FRAGMENT.test(words.join(''))) return [buildNumberMatcher(words)];
 
   // The longest word usually leaves the fewest entries for the others to test.
-  return words
+  return uniq(words)
     .sort((first, second) => second.length - first.length)
     .map((word) =>
       BARCODE_FRAGMENT.test(word) ? buildNumberMatcher([word]) : buildTextMatcher(word),
