@@ -61,7 +61,7 @@ interface Fixtures {
 }
 
 export function generateEmail(): string {
-  return `shopper-${randomBytes(4).toString('hex')}@example.com`;
+  return `user.${randomBytes(4).toString('hex')}@example.com`;
 }
 
 export const test = base.extend<DisplayOptions & Fixtures>({

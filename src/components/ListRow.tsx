@@ -10,6 +10,8 @@ import { Touchable, type TouchableProps } from './Touchable';
 
 export interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-checked'> {
   title: string;
+  /** Shortens the title in its middle, for text without word breaks such as an email address. */
+  isTitleTruncated?: boolean;
   subtitle?: string;
   /** The current setting, shown after the title. */
   value?: string;
@@ -25,6 +27,7 @@ export interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-checke
 
 export function ListRow({
   title,
+  isTitleTruncated = false,
   subtitle,
   value,
   icon,
@@ -41,7 +44,12 @@ export function ListRow({
       {icon && <IconTile icon={icon} tone={isDisabled ? 'neutral' : tone} />}
       <View style={styles.body}>
         <View style={styles.titles}>
-          <Text variant="rowTitle" color={isDisabled ? 'textMuted' : titleColor}>
+          <Text
+            variant="rowTitle"
+            color={isDisabled ? 'textMuted' : titleColor}
+            numberOfLines={isTitleTruncated ? 1 : undefined}
+            ellipsizeMode="middle"
+          >
             {title}
           </Text>
           {subtitle ? (
