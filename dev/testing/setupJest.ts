@@ -26,3 +26,9 @@ jest.mock('expo-haptics', () => ({
   selectionAsync: jest.fn(async () => undefined),
 }));
 jest.mock('expo-splash-screen', () => ({ hide: jest.fn(), preventAutoHideAsync: jest.fn() }));
+
+// Screen tests run the real sync engine, whose loopback replies arrive between two awaited steps,
+// where no act() can enclose them. Testing Library still turns the flag on around its own calls.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
