@@ -118,7 +118,7 @@ test('first tag', async ({ openApp, capture, t }) => {
   await pressButton(page, t('productForm.tags.new'));
   await capture('new-product-tags-empty');
 
-  await page.getByRole('textbox', { name: t('productForm.tags.search') }).fill('weekend baking');
+  await page.getByRole('textbox', { name: t('productForm.tags.name') }).fill('weekend baking');
   await capture('new-product-tags-create');
 });
 

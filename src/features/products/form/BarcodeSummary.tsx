@@ -7,7 +7,8 @@ import { spacing } from '../../../theme';
 import { formatBarcode } from '../../scanner/formatBarcode';
 import type { FormLookup, FormLookupState } from './useFormLookup';
 
-const ICON_SIZE = 18;
+const ICON_SIZE = 20;
+const ICON_GAP = 6;
 const STATUS_ICONS = {
   found: 'check-circle',
   notFound: 'help-circle-outline',
@@ -45,22 +46,22 @@ function LookupStatus({ state }: { state: FormLookupState }): ReactNode {
   useAnnouncement(title);
 
   return (
-    <View style={styles.line}>
-      {state.status === 'loading' ? (
-        <Spinner />
-      ) : (
-        <Icon name={STATUS_ICONS[state.status]} color={color} size={ICON_SIZE} />
-      )}
-      <View style={styles.statusText}>
-        <Text variant="label" color={color}>
+    <View>
+      <View style={styles.line}>
+        {state.status === 'loading' ? (
+          <Spinner />
+        ) : (
+          <Icon name={STATUS_ICONS[state.status]} color={color} size={ICON_SIZE} />
+        )}
+        <Text variant="label" color={color} style={styles.title}>
           {title}
         </Text>
-        {state.status === 'notFound' && (
-          <Text variant="caption" color="textMuted">
-            {t(`lookup.causes.${state.cause}`)}
-          </Text>
-        )}
       </View>
+      {state.status === 'notFound' && (
+        <Text variant="caption" color="textMuted" style={styles.cause}>
+          {t(`lookup.causes.${state.cause}`)}
+        </Text>
+      )}
     </View>
   );
 }
@@ -87,7 +88,8 @@ function LookupAction({ lookup }: { lookup: FormLookup }): ReactNode {
 
 const styles = StyleSheet.create({
   summary: { gap: spacing.xs },
-  line: { flexDirection: 'row', gap: 6 },
-  statusText: { flexShrink: 1 },
-  action: { flexDirection: 'row', marginTop: spacing.xs },
+  line: { flexDirection: 'row', alignItems: 'center', gap: ICON_GAP },
+  title: { flexShrink: 1 },
+  cause: { marginStart: ICON_SIZE + ICON_GAP },
+  action: { flexDirection: 'row', marginTop: 2 },
 });

@@ -87,7 +87,7 @@ export function ProductForm({
 }
 
 const styles = StyleSheet.create({
-  summary: { gap: spacing.lg },
+  summary: { gap: spacing.md },
   horizontalSummary: { flexDirection: 'row', alignItems: 'center' },
   summaryText: { flexShrink: 1 },
 });

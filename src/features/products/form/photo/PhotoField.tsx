@@ -5,13 +5,15 @@ import { View } from 'react-native';
 
 import { ActionSheet, Icon, Spinner, Text, Touchable, useToast } from '../../../../components';
 import { useAccount, useServices } from '../../../../runtime';
-import { createStyles, radii, spacing } from '../../../../theme';
+import { createStyles, radii, spacing, useIsNarrowLayout } from '../../../../theme';
 import { ProductImage } from '../../ProductImage';
 import type { ProductFormControl } from '../useProductForm';
 import { CameraOverlay } from './CameraOverlay';
 
 // As high as the tallest lookup status beside it, so that the answer does not move the fields.
 const PHOTO_SIZE = 104;
+const COMPACT_PHOTO_SIZE = 80;
+const MIN_REGULAR_WIDTH = 360;
 
 interface PhotoFieldProps {
   control: ProductFormControl;
@@ -26,6 +28,7 @@ export function PhotoField({
 }: PhotoFieldProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isCompact = useIsNarrowLayout(MIN_REGULAR_WIDTH);
   const { imagePicker } = useServices();
   const { importImage } = useAccount();
   const showToast = useToast();
@@ -66,7 +69,7 @@ export function PhotoField({
       >
         <ProductImage
           product={{ imageKey: imageKey.value, imageUrlRemote: imageUrlRemote.value }}
-          size={PHOTO_SIZE}
+          size={isCompact ? COMPACT_PHOTO_SIZE : PHOTO_SIZE}
         />
         <View style={styles.badge}>
           {isImporting ? <Spinner /> : <Icon name="camera-outline" size={20} />}
