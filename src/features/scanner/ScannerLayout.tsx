@@ -1,8 +1,8 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useWindowDimensions, View } from 'react-native';
+import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ToastOutlet } from '../../components';
@@ -14,6 +14,8 @@ import { DarkHeader } from './DarkHeader';
 const CAMERA_OVERFLOW = 160;
 // Directly below the header.
 const TOAST_OFFSET = 60;
+// A shorter window cannot hold both the controls and the panel above the keyboard.
+const MIN_HEIGHT_FOR_CONTROLS = 600;
 
 interface ScannerLayoutProps {
   camera: ReactNode;
@@ -38,6 +40,9 @@ export function ScannerLayout({
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
   const isFocused = useIsFocused();
+  const { height, fontScale } = useWindowDimensions();
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const areControlsHidden = isKeyboardVisible && height < MIN_HEIGHT_FOR_CONTROLS * fontScale;
 
   return (
     <KeyboardAvoidingView
@@ -52,7 +57,7 @@ export function ScannerLayout({
         <View style={styles.camera}>{camera}</View>
         {viewfinder}
       </View>
-      {controls}
+      {!areControlsHidden && controls}
       <View style={[styles.panel, { paddingBottom: insets.bottom }]}>
         {card}
         <View style={styles.input}>{children}</View>
@@ -76,6 +81,7 @@ const useStyles = createStyles((colors) => ({
     left: 0,
   },
   toast: {
+    zIndex: 1,
     position: 'absolute',
     left: spacing.gutter,
     right: spacing.gutter,

@@ -1,7 +1,7 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 
 import { Screen } from '../../../components';
-import { useIsPremium } from '../../../runtime';
+import { type Product, useIsPremium } from '../../../runtime';
 import { ContributionSection } from '../../contribution/ContributionSection';
 import { LookupSection } from '../../lookup/LookupSection';
 import { LockedSections } from '../../premium/insights/LockedSections';
@@ -20,8 +20,10 @@ import { DetailHeader } from './DetailHeader';
 import { ProductOverview } from './ProductOverview';
 
 export function ProductDetailScreen({ route }: ScreenProps<'ProductDetail'>): ReactNode {
-  const product = useProduct(route.params.productId);
-  const isPremium = useIsPremium();
+  const { productId, isScanResult } = route.params;
+  const product = useProduct(productId);
+  // After a scan, the first frame holds only the answer, whose cost does not grow with the data.
+  const areSectionsRendered = useDeferredValue(true, !isScanResult);
   if (!product) return <DeletedRecordScreen entity="product" />;
 
   return (
@@ -29,8 +31,18 @@ export function ProductDetailScreen({ route }: ScreenProps<'ProductDetail'>): Re
       header={<DetailHeader product={product} />}
       footer={<DetailFooter productId={product.id} />}
     >
-      {route.params.isScanResult && <RatingBanner product={product} />}
+      {isScanResult && <RatingBanner product={product} />}
       <ProductOverview product={product} />
+      {areSectionsRendered && <DetailSections product={product} />}
+    </Screen>
+  );
+}
+
+function DetailSections({ product }: { product: Product }): ReactNode {
+  const isPremium = useIsPremium();
+
+  return (
+    <>
       <SyncErrorBanner productId={product.id} />
       <AlternativesSection product={product} />
       {isPremium && <PriceInsights product={product} />}
@@ -39,6 +51,6 @@ export function ProductDetailScreen({ route }: ScreenProps<'ProductDetail'>): Re
       <LookupSection product={product} />
       <ContributionSection product={product} />
       {product.barcode ? <BarcodeCaption barcode={product.barcode} /> : null}
-    </Screen>
+    </>
   );
 }
