@@ -31,6 +31,7 @@ export function EmailSignInScreen({ navigation }: AuthScreenProps<'EmailSignIn'>
     resolver: zodResolver(schema),
     defaultValues: { email: expiredEmail ?? '', password: '' },
   });
+  const { isSubmitted } = form.formState;
 
   const submitPassword = form.handleSubmit((credentials) =>
     runRequest('password', async () => completeSignIn(await signInWithPassword(credentials))),
@@ -46,7 +47,7 @@ export function EmailSignInScreen({ navigation }: AuthScreenProps<'EmailSignIn'>
   function clearErrors(): void {
     clearFailure();
     // The form revalidates on a change only after a submit, which `requestCode` is not.
-    if (!form.formState.isSubmitted) form.clearErrors('email');
+    if (!isSubmitted) form.clearErrors('email');
   }
 
   function openPasswordSetup(purpose: PasswordPurpose): void {
