@@ -3,6 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { buildProduct, buildTag } from '../../../dev/testing/factories';
 import { fillFields, pressButton } from '../../../dev/testing/interactions';
 import { renderApp } from '../../../dev/testing/renderApp';
+import { seedUser } from '../../../dev/testing/seedUser';
 
 const sweet = buildTag({ name: 'Süß' });
 const kids = buildTag({ name: 'kids' });
@@ -58,6 +59,17 @@ describe('selecting a tag', () => {
     await pressButton('kids, 1 product');
 
     expect(await screen.findByRole('checkbox', { name: 'kids' })).toBeChecked();
+  });
+
+  it('sets no filter while the account has no products', async () => {
+    const { server, account } = await renderApp({ tags: [kids] });
+    await pressButton('Tags');
+    await pressButton('kids, No products');
+
+    seedUser(account, { products: [buildProduct({ name: 'Leek' })] });
+    server.emitChanged(account);
+
+    expect(await screen.findByText('Leek')).toBeOnTheScreen();
   });
 });
 

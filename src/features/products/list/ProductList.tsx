@@ -19,11 +19,11 @@ import { useProductFilter } from './useProductFilter';
 const renderEntry: ListRenderItem<ListEntry> = ({ item }) => <ProductRow entry={item} />;
 const getEntryKey = (entry: ListEntry): string => entry.product.id;
 
-export function ProductList(): ReactNode {
+export function ProductList({ routeTagId }: { routeTagId: string | undefined }): ReactNode {
   const { colors } = useTheme();
   const listRef = useRef<FlashListRef<ListEntry>>(null);
   const [refreshList, isRefreshing] = usePendingAction(useSyncNow());
-  const controls = useProductFilter();
+  const controls = useProductFilter(routeTagId);
   const { filter } = controls;
   const allEntries = useListEntries();
   const { entries, ratingCounts } = useMemo(

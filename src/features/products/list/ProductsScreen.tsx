@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Logo, Screen, TabHeader } from '../../../components';
 import { useCollection, useSyncStatus } from '../../../runtime';
+import type { TabScreenProps } from '../../routes';
 import { AddProductButton } from './AddProductButton';
 import { FirstSyncFailure, NoProducts } from './EmptyStates';
 import { LimitCounter } from './LimitCounter';
@@ -10,16 +11,21 @@ import { ProductList } from './ProductList';
 import { ProductListSkeleton } from './ProductListSkeleton';
 
 const CONTENT_WITHOUT_PRODUCTS = {
-  pending: ProductListSkeleton,
-  failed: FirstSyncFailure,
-  done: NoProducts,
+  pending: <ProductListSkeleton />,
+  failed: <FirstSyncFailure />,
+  done: <NoProducts />,
 };
 
-export function ProductsScreen(): ReactNode {
+export function ProductsScreen({ navigation, route }: TabScreenProps<'Products'>): ReactNode {
   const { t } = useTranslation();
   const hasProducts = useCollection((state) => state.products.size > 0);
   const firstSync = useSyncStatus((status) => status.firstSync);
-  const Content = hasProducts ? ProductList : CONTENT_WITHOUT_PRODUCTS[firstSync];
+  const routeTagId = route.params?.tagId;
+
+  // Removing the parameter lets a later navigation with the same tag apply it again.
+  useEffect(() => {
+    if (routeTagId) navigation.setParams({ tagId: undefined });
+  }, [navigation, routeTagId]);
 
   return (
     <Screen
@@ -30,10 +36,10 @@ export function ProductsScreen(): ReactNode {
           trailing={(hasProducts || firstSync === 'done') && <LimitCounter />}
         />
       }
-      floatingAction={Content !== NoProducts && <AddProductButton />}
+      floatingAction={(hasProducts || firstSync !== 'done') && <AddProductButton />}
       isScrollable={!hasProducts}
     >
-      <Content />
+      {hasProducts ? <ProductList routeTagId={routeTagId} /> : CONTENT_WITHOUT_PRODUCTS[firstSync]}
     </Screen>
   );
 }

@@ -1,10 +1,8 @@
-import { useNavigation, useRoute } from '@react-navigation/native';
 import { xor } from 'es-toolkit';
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
 import { type Rating, selectTags, type Tag, useCollection } from '../../../runtime';
-import type { TabScreenProps } from '../../routes';
 import type { ProductFilter } from './filterEntries';
 
 export interface FilterControls {
@@ -23,10 +21,8 @@ interface Selection extends Omit<ProductFilter, 'tags'> {
 
 const EMPTY_SELECTION: Selection = { query: '', ratings: [], tagIds: [] };
 
-/** The Products tab's filter. A selected tag leaves it when that tag is deleted. */
-export function useProductFilter(): FilterControls {
-  const navigation = useNavigation<TabScreenProps<'Products'>['navigation']>();
-  const routeTagId = useRoute<TabScreenProps<'Products'>['route']>().params?.tagId;
+/** A new `routeTagId` replaces the filter. A selected tag leaves it when that tag is deleted. */
+export function useProductFilter(routeTagId: string | undefined): FilterControls {
   const [appliedRouteTagId, setAppliedRouteTagId] = useState<string>();
   const [{ query, ratings, tagIds }, setSelection] = useState(EMPTY_SELECTION);
   const tags = useCollection(useShallow((state) => selectTags(state, tagIds)));
@@ -36,11 +32,6 @@ export function useProductFilter(): FilterControls {
     setAppliedRouteTagId(routeTagId);
     if (routeTagId) setSelection({ ...EMPTY_SELECTION, tagIds: [routeTagId] });
   }
-
-  // Removing the parameter lets a later navigation with the same tag apply it again.
-  useEffect(() => {
-    if (routeTagId) navigation.setParams({ tagId: undefined });
-  }, [navigation, routeTagId]);
 
   function updateSelection(changes: Partial<Selection>): void {
     setSelection((selection) => ({ ...selection, ...changes }));
