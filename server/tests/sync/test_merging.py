@@ -212,3 +212,12 @@ def test_rename_to_a_taken_name_retags_stored_products(device):
     device.push(build_edit(organic, time=10, name="bio"))
 
     assert device.pull_only_product()["tagIds"] == list_entity_ids(bio)
+
+
+def test_survivor_that_merges_within_the_same_batch_retags_its_products(device):
+    organic, bio, duplicate = build_tag("Organic"), build_tag("Bio"), build_tag("organic")
+    device.push(organic, bio, build_product(tagIds=list_entity_ids(organic)))
+
+    device.push(duplicate, build_edit(duplicate, time=10, name="bio"))
+
+    assert device.pull_only_product()["tagIds"] == list_entity_ids(bio)

@@ -81,11 +81,16 @@ def find_merge_candidates(
     records: Mapping[RecordKey, LiveRecord],
     tombstones: Mapping[RecordKey, DeletedRecord],
 ) -> set[RecordKey]:
-    """Return a superset of the records that the batch will merge into another."""
-    candidates = {key for claimants in claims.values() if len(claimants) > 1 for key in claimants}
-    for key, record in records.items():
-        unique_key = compute_unique_key(key.entity, record.fields)
-        candidates |= claims.get((key.entity, unique_key), set()) - {key}
+    """Return a superset of the records that the batch will merge into another.
+
+    The holder of a contested key counts too: a later op can be redirected to it and merge it.
+    """
+    holders = {
+        (key.entity, compute_unique_key(key.entity, record.fields)): {key}
+        for key, record in records.items()
+    }
+    groups = [claimants | holders.get(claim, set()) for claim, claimants in claims.items()]
+    candidates = {key for group in groups if len(group) > 1 for key in group}
     # A claim by an already merged id is made on behalf of its survivor.
     if not candidates.isdisjoint(tombstones):
         candidates |= collect_merge_targets(tombstones)
