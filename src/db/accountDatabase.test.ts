@@ -1,4 +1,5 @@
 import { buildProduct } from '../../dev/testing/factories';
+import { failWrite } from '../../dev/testing/memoryDisk';
 import { startTestAccount } from '../../dev/testing/testAccount';
 import { ACCOUNT_DATABASE_NAME } from './accountDatabase';
 
@@ -39,6 +40,15 @@ describe.each(['{"name":"Oat dr', '42', '{}'])('the unreadable value %s', (text)
 
     expect(device.syncStatus.unsentCount).toBe(1);
   });
+});
+
+it('opens on a full disk, where the cleanup at launch fails', async () => {
+  entries.set(`product/${damagedProduct.id}`, 'garbage');
+  device.disk.beforeWrite = failWrite;
+
+  await device.restart();
+
+  expect(device.sessionStatus).toBe('signedIn');
 });
 
 it('neither opens nor changes a database of a later format version', async () => {

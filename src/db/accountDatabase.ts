@@ -108,12 +108,16 @@ export function createAccountDatabase(storage: AsyncStorage): AccountDatabase {
     const { removedKeys, unreadableKeys } = await readTables(tables);
 
     const checkpoint = tables.checkpoint.get('current') ?? { cursor: 0, lastSyncedAt: null };
-    if (unreadableKeys.length > 0) {
-      // A pull from the start brings back the server's copy of each unreadable record.
-      checkpoint.cursor = 0;
-      await commit({ checkpoint });
+    try {
+      if (unreadableKeys.length > 0) {
+        // A pull from the start brings back the server's copy of each unreadable record.
+        checkpoint.cursor = 0;
+        await commit({ checkpoint });
+      }
+      await removeKeys([...removedKeys, ...unreadableKeys]);
+    } catch {
+      // A full disk must not prevent reading. The next load repeats the cleanup.
     }
-    await removeKeys([...removedKeys, ...unreadableKeys]);
 
     return {
       records,
