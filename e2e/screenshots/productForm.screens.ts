@@ -1,6 +1,6 @@
-import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
+import { pressButton } from '../support/accountSteps';
 import {
   buildSampleProduct,
   buildSampleRecords,
@@ -13,10 +13,6 @@ import {
 } from '../support/screenshots';
 
 const LONG_NAME = 'Extra dark single-origin chocolate with sea salt '.repeat(3).slice(0, 120);
-
-function pressButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name }).last().click();
-}
 
 async function scanBarcode({ page, showBarcode }: Device, t: TFunction, barcode: string) {
   await pressButton(page, t('products.scan'));
@@ -42,7 +38,7 @@ test('lookup found', async ({ openApp, capture, t }) => {
   await capture('new-product-photo-sheet');
   await pressButton(page, t('common.close'));
 
-  await pressButton(page, t('lookup.wrongProduct'));
+  await page.getByRole('button', { name: t('lookup.wrongProduct') }).click();
   await capture('new-product-dismissed');
 
   await pressButton(page, t('common.close'));
@@ -141,7 +137,7 @@ test('edit', async ({ openApp, capture, t }) => {
     tagIds: tags.map(({ id }) => id),
   });
   const { page } = await openApp({ products: [product], tags });
-  await pressButton(page, LONG_NAME.trim());
+  await page.getByRole('button', { name: LONG_NAME }).click();
   await pressButton(page, t('detail.edit'));
   await capture('edit-product');
 
@@ -149,6 +145,6 @@ test('edit', async ({ openApp, capture, t }) => {
   await page.getByRole('link', { name: t('lookup.credit') }).scrollIntoViewIfNeeded();
   await capture('detail-lookup-found');
 
-  await pressButton(page, t('lookup.wrongProduct'));
+  await page.getByRole('button', { name: t('lookup.wrongProduct') }).click();
   await capture('detail-lookup-dismissed');
 });

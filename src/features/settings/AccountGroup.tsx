@@ -22,6 +22,7 @@ export function AccountGroup(): ReactNode {
       <ListRow
         icon="account-outline"
         title={email ?? t('settings.account')}
+        isTitleTruncated
         subtitle={syncSummary}
         onPress={() => navigation.navigate('SyncStatus')}
       />

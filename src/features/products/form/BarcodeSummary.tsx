@@ -91,5 +91,5 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: ICON_GAP },
   title: { flexShrink: 1 },
   cause: { marginStart: ICON_SIZE + ICON_GAP },
-  action: { flexDirection: 'row', marginTop: 2 },
+  action: { flexDirection: 'row' },
 });
