@@ -45,6 +45,17 @@ describe('BarcodeView', () => {
     expect(onFrame).toHaveBeenCalledWith([]);
   });
 
+  it('holds no camera session while inactive', async () => {
+    jest.mocked(useCameraDevice).mockReturnValue({ hasTorch: true });
+    jest.mocked(Camera).mockClear();
+
+    await render(
+      <BarcodeView isActive={false} isTorchOn={false} onFrame={jest.fn()} onError={jest.fn()} />,
+    );
+
+    expect(Camera).not.toHaveBeenCalled();
+  });
+
   it('sets the torch once the session runs', async () => {
     const { startSession, setTorchMode } = await renderView();
 

@@ -15,12 +15,19 @@ function toScannedCodes(barcodes: Barcode[]): ScannedCode[] {
   });
 }
 
-export function BarcodeView({
-  isActive,
+/**
+ * Each activation gets a new session. On Android, configuring another session (the photo camera)
+ * unbinds every existing one, and restarting an unbound session delivers no frames.
+ */
+export function BarcodeView({ isActive, ...props }: BarcodeViewProps): ReactNode {
+  return isActive ? <BarcodeSession {...props} /> : null;
+}
+
+function BarcodeSession({
   isTorchOn,
   onFrame,
   onError,
-}: BarcodeViewProps): ReactNode {
+}: Omit<BarcodeViewProps, 'isActive'>): ReactNode {
   const device = useCameraDevice('back');
   const cameraRef = useRef<CameraRef>(null);
   const [isRunning, setIsRunning] = useState(false);
@@ -49,7 +56,9 @@ export function BarcodeView({
       style={StyleSheet.absoluteFill}
       device={device}
       outputs={[scannerOutput]}
-      isActive={isActive}
+      isActive
+      // Android's default, a SurfaceView, supports neither the screen's fade nor clipping.
+      implementationMode="compatible"
       allowHapticsAndSystemSoundsPlayback
       enableNativeTapToFocusGesture
       onStarted={() => setIsRunning(true)}

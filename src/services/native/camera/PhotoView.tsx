@@ -31,6 +31,8 @@ export function PhotoView({ ref, isActive, onError }: PhotoViewProps): ReactNode
       device={device}
       outputs={[photoOutput]}
       isActive={isActive}
+      // Android's default, a SurfaceView, does not support being layered over the form.
+      implementationMode="compatible"
       enableNativeTapToFocusGesture
       onError={onError}
     />
