@@ -1,9 +1,10 @@
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Camera, type CameraRef, useCameraDevice } from 'react-native-vision-camera';
+import { Camera, type CameraRef } from 'react-native-vision-camera';
 import { type Barcode, useBarcodeScannerOutput } from 'react-native-vision-camera-barcode-scanner';
 
 import type { BarcodeViewProps, ScannedCode, Symbology } from '../../camera';
+import { useCloseFocusDevice } from './useCloseFocusDevice';
 
 // A new array identity would recreate the scanner and reconfigure the camera session.
 const SYMBOLOGIES: Symbology[] = ['ean-13', 'ean-8', 'upc-a', 'upc-e'];
@@ -28,7 +29,7 @@ function BarcodeSession({
   onFrame,
   onError,
 }: Omit<BarcodeViewProps, 'isActive'>): ReactNode {
-  const device = useCameraDevice('back');
+  const { device, zoom } = useCloseFocusDevice();
   const cameraRef = useRef<CameraRef>(null);
   const [isRunning, setIsRunning] = useState(false);
   const scannerOutput = useBarcodeScannerOutput({
@@ -55,6 +56,7 @@ function BarcodeSession({
       ref={cameraRef}
       style={StyleSheet.absoluteFill}
       device={device}
+      zoom={zoom}
       outputs={[scannerOutput]}
       isActive
       // Android's default, a SurfaceView, supports neither the screen's fade nor clipping.
