@@ -34,6 +34,7 @@ export default defineConfig(
       'import-x/resolver-next': [createTypeScriptImportResolver()],
     },
     rules: {
+      curly: ['error', 'multi-line'],
       eqeqeq: ['error', 'smart'],
       '@typescript-eslint/consistent-type-imports': 'error',
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
@@ -59,6 +60,8 @@ export default defineConfig(
     rules: {
       ...reactNativeA11y.configs.basic.rules,
       'react-native-a11y/has-accessibility-hint': 'off',
+      // It does not know the `role` prop, which <Touchable> always sets.
+      'react-native-a11y/has-valid-accessibility-descriptors': 'off',
       '@typescript-eslint/explicit-module-boundary-types': 'error',
       'import-x/no-cycle': ['error', { ignoreExternal: true }],
       'import-x/no-restricted-paths': [

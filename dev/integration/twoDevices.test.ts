@@ -36,8 +36,9 @@ async function invalidateAccessToken(device) {
 
 it('syncs 100 offline edits in one push and one pull', async () => {
   first.setOnline(false);
-  for (const index of range(100))
+  for (const index of range(100)) {
     await first.actions.createProduct({ ...OAT_DRINK, name: `Product ${index}` });
+  }
 
   await first.reconnect();
   await second.syncNow();
@@ -101,8 +102,9 @@ it('merges a product and a tag that two phones created offline', async () => {
 
 it('stays signed in and syncs three queued edits after a lost refresh reply', async () => {
   first.setOnline(false);
-  for (const name of ['Tea', 'Rice', 'Jam'])
+  for (const name of ['Tea', 'Rice', 'Jam']) {
     await first.actions.createProduct({ ...OAT_DRINK, name });
+  }
   await invalidateAccessToken(first);
   const restoreNetwork = network.interceptRoute('POST /auth/refresh', dropReply);
   await first.reconnect();

@@ -28,8 +28,9 @@ export function createAccountRoutes(users: UserRegistry, sockets: SocketServer):
       express.raw({ type: 'image/jpeg', limit: '1mb' }),
       (request, response) => {
         const { images } = getUser(request);
-        if (request.body.indexOf(JPEG_SIGNATURE) !== 0)
+        if (request.body.indexOf(JPEG_SIGNATURE) !== 0) {
           throw new ProblemError(422, 'invalid_image');
+        }
         images.set(request.params.imageKey, request.body);
         response.sendStatus(204);
       },

@@ -13,8 +13,9 @@ export function createAuthRoutes(users: UserRegistry, codesByEmail: Map<string, 
   }
 
   function redeemCode({ email, code, currency }: Schemas['CodeSignIn']): User {
-    if (codesByEmail.get(normalizeEmail(email)) !== code)
+    if (codesByEmail.get(normalizeEmail(email)) !== code) {
       throw new ProblemError(401, 'invalid_code');
+    }
     codesByEmail.delete(normalizeEmail(email));
     return findOrCreateUser(email, currency);
   }
@@ -35,8 +36,9 @@ export function createAuthRoutes(users: UserRegistry, codesByEmail: Map<string, 
     })
     .post('/email/login', ({ body }, response) => {
       const user = users.findUser(body.email);
-      if (!user || user.password !== body.password)
+      if (!user || user.password !== body.password) {
         throw new ProblemError(401, 'invalid_credentials');
+      }
       response.json(users.createSession(user));
     })
     .post(['/google', '/apple'], ({ body }, response) => {

@@ -75,8 +75,9 @@ export function createUserRegistry(): UserRegistry {
   function getSession(isMatch: (session: Session) => boolean, refusalCode: string): Session {
     const session = sessions.find(isMatch);
     if (!session) throw new ProblemError(401, refusalCode);
-    if (findUser(session.user.email) !== session.user)
+    if (findUser(session.user.email) !== session.user) {
       throw new ProblemError(401, 'account_deleted');
+    }
     return session;
   }
 

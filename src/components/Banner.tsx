@@ -36,7 +36,7 @@ export function Banner({
           {message}
         </Text>
         {action && (
-          <Touchable accessibilityRole="button" hitSlop={spacing.md} onPress={action.onPress}>
+          <Touchable hitSlop={spacing.md} onPress={action.onPress}>
             <Text variant="label" color={tone === 'neutral' ? 'primary' : content}>
               {action.label}
             </Text>

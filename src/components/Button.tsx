@@ -9,7 +9,7 @@ import { Touchable } from './Touchable';
 import { usePendingAction } from './usePendingAction';
 
 type ButtonVariant =
-  'primary' | 'accent' | 'inverse' | 'danger' | 'outline' | 'soft' | 'plain' | 'apple' | 'google';
+  'primary' | 'accent' | 'danger' | 'outline' | 'soft' | 'plain' | 'apple' | 'google';
 
 const VARIANTS: Record<
   ButtonVariant,
@@ -17,7 +17,6 @@ const VARIANTS: Record<
 > = {
   primary: { content: 'onPrimary', fill: 'primary' },
   accent: { content: 'onAccent', fill: 'accent' },
-  inverse: { content: 'onInverse', fill: 'inverse' },
   danger: { content: 'onRed', fill: 'red' },
   outline: { content: 'text', fill: 'surface', border: 'borderStrong' },
   soft: { content: 'primary', fill: 'primarySoft' },
@@ -62,7 +61,6 @@ export function Button({
 
   return (
     <Touchable
-      accessibilityRole="button"
       aria-label={accessibilityLabel}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}

@@ -44,7 +44,6 @@ export function IconButton({
 
   return (
     <Touchable
-      accessibilityRole="button"
       aria-label={label}
       aria-busy={isPending}
       onPress={runAction}

@@ -86,12 +86,7 @@ export function PickerField({ label, value, icon, onPress }: PickerFieldProps): 
 
   return (
     <Field label={label}>
-      <Touchable
-        accessibilityRole="button"
-        aria-label={`${label}, ${value}`}
-        onPress={onPress}
-        style={styles.box}
-      >
+      <Touchable aria-label={`${label}, ${value}`} onPress={onPress} style={styles.box}>
         <Text style={styles.pickerValue}>{value}</Text>
         <Icon name={icon} color="textMuted" />
       </Touchable>

@@ -60,7 +60,6 @@ export function ToastOutlet(): ReactNode {
       </Text>
       {action && (
         <Touchable
-          accessibilityRole="button"
           onPress={() => {
             setToast(null);
             action.onPress();

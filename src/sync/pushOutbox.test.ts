@@ -29,8 +29,9 @@ it('sends ops in the order of their edits, across a restart', async () => {
 it('sends at most 500 ops in a push', async () => {
   const { device, network } = await startTestAccount({ products: [product] });
   device.setOnline(false);
-  for (const index of range(501))
+  for (const index of range(501)) {
     await device.actions.updateProduct(product.id, { notes: `${index}` });
+  }
 
   await device.reconnect();
 

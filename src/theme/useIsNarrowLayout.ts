@@ -1,12 +1,10 @@
 import { useWindowDimensions } from 'react-native';
 
-const DEFAULT_MIN_WIDTH = 300;
+/** The least width of each layout at the default text size. Only large text falls below `small`. */
+const MIN_WIDTHS = { small: 300, medium: 360, large: 375 };
 
-/**
- * True when controls that sit side by side must be stacked instead: the window is narrower than
- * `minWidth`, which grows with the user's text size.
- */
-export function useIsNarrowLayout(minWidth = DEFAULT_MIN_WIDTH): boolean {
+/** True when the window is too narrow for `layout` at the user's text size. */
+export function useIsNarrowLayout(layout: keyof typeof MIN_WIDTHS = 'small'): boolean {
   const { width, fontScale } = useWindowDimensions();
-  return width < minWidth * fontScale;
+  return width < MIN_WIDTHS[layout] * fontScale;
 }

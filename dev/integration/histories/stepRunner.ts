@@ -50,16 +50,17 @@ export function createStepRunner(
         (edit) => edit.deviceIndex === deviceIndex && edit.id === op.entityId && !edit.time,
       );
       const time = Date.parse(op.updatedAt);
-      if (edit)
+      if (edit) {
         edit.time = { earliest: Math.min(time, startTime), latest: Math.min(time, endTime) };
-      else device.reportedErrors.push(new Error(`Op ${op.id} belongs to no saved edit.`));
+      } else device.reportedErrors.push(new Error(`Op ${op.id} belongs to no saved edit.`));
     }
   }
 
   const interceptPush: Interceptor = async (forward, request) => {
     if (syncPlan?.fault === 'lostPush') return null;
-    if (syncPlan?.fault === 'refusedPush')
+    if (syncPlan?.fault === 'refusedPush') {
       return replyWithProblem(503, 'service_unavailable')(forward, request);
+    }
     const startTime = Date.now();
     const reply = await forward();
     logDelivery(parsePushedOps(request), startTime, Date.now());

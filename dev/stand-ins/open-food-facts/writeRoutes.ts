@@ -31,18 +31,18 @@ export function createWriteRouter(database: ProductDatabase): Router {
       const entry = database.getEntry(code);
       recordWrite(entry, request);
       if (await applyFault(entry.fault, response)) return;
-      if (user && !isEqual({ user, password }, OPEN_FOOD_FACTS_ACCOUNT))
+      if (user && !isEqual({ user, password }, OPEN_FOOD_FACTS_ACCOUNT)) {
         sendErrorPage(response, 403);
-      else next();
+      } else next();
     },
   );
 
   router.post(PRODUCT_PATH, (request, response) => {
     const { code = '', user_id: user }: FormFields = request.body;
     if (!user) response.json({ status: 0, status_verbose: 'no user credentials' });
-    else if (!isValidCode(code))
+    else if (!isValidCode(code)) {
       response.json({ status: 0, status_verbose: 'no code or invalid code' });
-    else response.json(saveFields(database.getEntry(code), request.body));
+    } else response.json(saveFields(database.getEntry(code), request.body));
   });
 
   router.post(IMAGE_PATH, async (request, response) => {

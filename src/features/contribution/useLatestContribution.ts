@@ -39,8 +39,9 @@ function startPolling(account: Account, pending: Contribution): () => void {
       const latest = await fetchContribution(account, pending);
       if (isStopped) return;
       schedulePoll(Math.min(delayMs * BACKOFF_FACTOR, MAX_POLL_DELAY_MS));
-      if (latest.status !== 'pending')
+      if (latest.status !== 'pending') {
         await account.contributions.getState().saveContribution(latest);
+      }
     }, delayMs);
   }
   schedulePoll(FIRST_POLL_DELAY_MS);

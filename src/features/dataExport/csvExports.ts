@@ -4,9 +4,9 @@ import type { TFunction } from 'i18next';
 
 import type { Product, Rating } from '../../db/records';
 import type { Language } from '../../i18n/resources';
+import { sortByName } from '../../lib/nameOrder';
 import { selectPurchases, selectTags } from '../../store/collectionSelectors';
 import type { CollectionState } from '../../store/collectionState';
-import { sortByName } from '../products/list/nameOrder';
 import { sortNewestFirst } from '../purchases/purchaseHistory';
 import { formatBarcode } from '../scanner/formatBarcode';
 import { buildCsv, toDecimalCell, toTextCell } from './spreadsheetCsv';

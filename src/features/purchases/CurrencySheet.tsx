@@ -1,12 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
-import { deburr, uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Card, Divider, OptionRow, SearchField, Sheet, Text } from '../../components';
 import { useLanguage } from '../../i18n/LanguageProvider';
-import { toNameKey } from '../../lib/text';
+import { foldText } from '../../lib/foldText';
 import { spacing } from '../../theme';
 import { CURRENCY_CODES, getCurrencyName } from './currencies';
 
@@ -32,9 +32,9 @@ export function CurrencySheet({
       })),
     [language, selectedCurrency],
   );
-  const queryKey = deburr(toNameKey(query));
+  const queryKey = foldText(query.trim());
   const matches = currencies.filter(({ code, name }) =>
-    deburr(toNameKey(`${code} ${name}`)).includes(queryKey),
+    foldText(`${code} ${name}`).includes(queryKey),
   );
 
   return (

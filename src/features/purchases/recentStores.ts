@@ -19,8 +19,9 @@ export function listRecentStores(
   for (const purchases of purchasesByProductId.values()) {
     for (const purchase of purchases) {
       const latest = latestBySpelling.get(purchase.store);
-      if (!latest || compareNewestFirst(purchase, latest) < 0)
+      if (!latest || compareNewestFirst(purchase, latest) < 0) {
         latestBySpelling.set(purchase.store, purchase);
+      }
     }
   }
 

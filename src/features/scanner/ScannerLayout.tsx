@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ToastOutlet } from '../../components';
 import { createStyles, radii, spacing } from '../../theme';
-import { DarkHeader } from './DarkHeader';
+import { DarkHeader } from '../shared/DarkHeader';
 
 // The picture extends this far under the header and the panel alike, so that its centre, where
 // the camera focuses, stays in the viewfinder when the card or the keyboard appears.

@@ -11,8 +11,6 @@ import { spacing, useIsNarrowLayout } from '../../theme';
 import { FREE_PRODUCT_LIMIT } from '../premium/productLimit';
 import { useAppNavigation } from '../routes';
 
-const INLINE_BUTTON_MIN_WIDTH = 375;
-
 export function PremiumPlanRow(): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
@@ -38,7 +36,7 @@ export function PremiumPlanRow(): ReactNode {
 export function FreePlanRow(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const isNarrow = useIsNarrowLayout(INLINE_BUTTON_MIN_WIDTH);
+  const isNarrow = useIsNarrowLayout('large');
   const isLapsed = useEntitlement((entitlement) => entitlement.status === 'lapsed');
   const productCount = useCollection((state) => state.products.size);
   const usage = { productCount, limit: FREE_PRODUCT_LIMIT };

@@ -1,7 +1,7 @@
 import type { Tag } from '../../db/records';
+import { sortByName } from '../../lib/nameOrder';
 import { resolveId } from '../../store/collectionSelectors';
 import type { CollectionState } from '../../store/collectionState';
-import { sortByName } from '../products/list/nameOrder';
 import { getTagSearchText, splitQuery } from '../products/list/searchText';
 
 export interface TagUsage {

@@ -10,12 +10,10 @@ import { SessionExpiredNotice } from './SessionExpiredNotice';
 import { SignInOptions } from './SignInOptions';
 import { WelcomeIllustration } from './WelcomeIllustration';
 
-const DISPLAY_TITLE_MIN_WIDTH = 360;
-
 export function WelcomeScreen(): ReactNode {
   const { t } = useTranslation();
   const isExpired = useSession((session) => session.status === 'expired');
-  const isNarrow = useIsNarrowLayout(DISPLAY_TITLE_MIN_WIDTH);
+  const isNarrow = useIsNarrowLayout('medium');
 
   return (
     <Screen>

@@ -28,8 +28,9 @@ export function PriceChart({ purchases, currency }: PriceChartProps): ReactNode 
   );
   const [lowest, ...otherPurchases] = purchasesByPrice;
   const highest = otherPurchases.at(-1);
-  if (!lowest || !highest)
+  if (!lowest || !highest) {
     return <Banner icon="chart-line" message={t('premium.needsAnotherPurchase')} />;
+  }
 
   const highlightedHistory = histories.find(({ storeKey }) => storeKey === highlightedStoreKey);
   const selected = purchasesByPrice.find(({ id }) => id === selectedPurchaseId);

@@ -7,12 +7,10 @@ import { Button } from '../../../components';
 import { spacing, useIsNarrowLayout } from '../../../theme';
 import { useAppNavigation } from '../../routes';
 
-const MIN_WIDTH_FOR_ICONS = 375;
-
 export function DetailFooter({ productId }: { productId: string }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const isNarrow = useIsNarrowLayout(MIN_WIDTH_FOR_ICONS);
+  const isNarrow = useIsNarrowLayout('large');
 
   /** Leaves only the tabs under the Scanner. A Scanner that is open already keeps its state. */
   function openScanner(): void {

@@ -29,8 +29,9 @@ export function DetailHeader({ product }: { product: Product }): ReactNode {
     if (!isConfirmed) return;
     // Leaving first keeps this screen from reporting a deletion on another device.
     navigation.goBack();
-    if (await save(actions.deleteProduct(product.id)))
+    if (await save(actions.deleteProduct(product.id))) {
       showToast({ message: t('detail.delete.done') });
+    }
   }
 
   return (

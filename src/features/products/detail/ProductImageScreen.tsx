@@ -7,7 +7,7 @@ import { Icon, Text } from '../../../components';
 import type { Product } from '../../../runtime';
 import { createStyles, spacing } from '../../../theme';
 import type { ScreenProps } from '../../routes';
-import { DarkHeader } from '../../scanner/DarkHeader';
+import { DarkHeader } from '../../shared/DarkHeader';
 import { DeletedRecordScreen } from '../../shared/DeletedRecordScreen';
 import { useProductImageUri } from '../ProductImage';
 import { useProduct } from '../useProduct';

@@ -6,20 +6,18 @@ import { useShallow } from 'zustand/react/shallow';
 import { Badge, Icon, Text, Touchable } from '../../../components';
 import { type Product, selectTags, useCollection, useIsPremium } from '../../../runtime';
 import { createStyles, radii, spacing, useIsNarrowLayout } from '../../../theme';
+import { LatestPrice } from '../../purchases/LatestPrice';
 import { useAppNavigation } from '../../routes';
-import { LatestPrice } from '../../scanner/LatestPrice';
 import { ProductImage, useProductImageUri } from '../ProductImage';
 import { ProductTitle } from '../ProductTitle';
 import { RatingButton } from './RatingButton';
-
-const MIN_REGULAR_WIDTH = 360;
 
 /** The picture, name, rating, latest price, notes and tags. */
 export function ProductOverview({ product }: { product: Product }): ReactNode {
   const styles = useStyles();
   const isPremium = useIsPremium();
   const tags = useCollection(useShallow((state) => selectTags(state, product.tagIds)));
-  const isNarrow = useIsNarrowLayout(MIN_REGULAR_WIDTH);
+  const isNarrow = useIsNarrowLayout('medium');
   const badges = (
     <View style={styles.badges}>
       <RatingButton product={product} />
@@ -59,7 +57,6 @@ function ImageButton({ product, size }: { product: Product; size: number }): Rea
 
   return (
     <Touchable
-      accessibilityRole="button"
       aria-label={t('detail.image.open')}
       onPress={() => navigation.navigate('ProductImage', { productId: product.id })}
     >

@@ -19,12 +19,7 @@ export function RatedProductRow({ product, onPress }: RatedProductRowProps): Rea
   const labels = [product.name, product.brand, t(`rating.label.${product.rating}`)];
 
   return (
-    <Touchable
-      accessibilityRole="button"
-      aria-label={labels.filter(Boolean).join(', ')}
-      onPress={onPress}
-      style={styles.row}
-    >
+    <Touchable aria-label={labels.filter(Boolean).join(', ')} onPress={onPress} style={styles.row}>
       <View style={styles.summary}>
         <ProductSummary product={product} />
       </View>

@@ -28,7 +28,6 @@ export function RatingButton({ product }: { product: Product }): ReactNode {
   return (
     <>
       <Touchable
-        accessibilityRole="button"
         aria-label={t('detail.changeRating', { rating: label })}
         hitSlop={spacing.xs}
         onPress={() => setIsSheetOpen(true)}

@@ -16,7 +16,6 @@ export function AddProductButton(): ReactNode {
   return (
     <View style={styles.button}>
       <Touchable
-        accessibilityRole="button"
         aria-label={t('products.addManually')}
         onPress={() => navigation.navigate('NewProduct')}
         style={[styles.segment, styles.manualSegment]}
@@ -25,7 +24,6 @@ export function AddProductButton(): ReactNode {
         {!isNarrow && <Text variant="label">{t('products.addManuallyShort')}</Text>}
       </Touchable>
       <Touchable
-        accessibilityRole="button"
         aria-label={t('products.scan')}
         onPress={() => navigation.navigate('Scanner')}
         style={[styles.segment, styles.scanSegment]}

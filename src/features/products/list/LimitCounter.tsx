@@ -29,7 +29,6 @@ export function LimitCounter(): ReactNode {
 
   return (
     <Touchable
-      accessibilityRole="button"
       aria-label={t('products.limit.counter', { productCount, limit: FREE_PRODUCT_LIMIT })}
       hitSlop={spacing.sm}
       onPress={() => navigation.navigate('Paywall')}

@@ -29,7 +29,6 @@ export const ProductRow = memo(function ProductRow({ entry }: { entry: ListEntry
 
   return (
     <Touchable
-      accessibilityRole="button"
       testID="product-row"
       aria-label={compact(labelParts).join(', ')}
       onPress={() => navigation.navigate('ProductDetail', { productId: product.id })}
@@ -53,7 +52,7 @@ export function RowCard({ children }: { children: ReactNode }): ReactNode {
 }
 
 function TagBadges({ tags }: { tags: readonly Tag[] }): ReactNode {
-  const visibleCount = useIsNarrowLayout(360) ? 1 : 2;
+  const visibleCount = useIsNarrowLayout('medium') ? 1 : 2;
 
   return (
     <View style={styles.tags}>

@@ -25,7 +25,7 @@ export function SearchBar({ query, onChangeQuery, onChangeSortOrder }: SearchBar
   const sortOrder = usePreferences((preferences) => preferences.sortOrder);
   const setPreferences = usePreferences((preferences) => preferences.setPreferences);
   const [isSortSheetOpen, setIsSortSheetOpen] = useState(false);
-  const isNarrow = useIsNarrowLayout(370);
+  const isNarrow = useIsNarrowLayout('large');
 
   return (
     <View style={styles.bar}>

@@ -1,7 +1,7 @@
 import { chunk, compact, delay, uniq } from 'es-toolkit';
 
 import type { Tag } from '../../../db/records';
-import { foldText } from './foldText';
+import { foldText } from '../../../lib/foldText';
 import type { ListEntry } from './listEntry';
 
 const INDEXING_BATCH_SIZE = 100;

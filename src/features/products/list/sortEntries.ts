@@ -1,7 +1,7 @@
 import type { Preferences } from '../../../db/deviceDatabase';
 import type { Rating } from '../../../db/records';
+import { compareKeys, toSortKey } from '../../../lib/nameOrder';
 import type { ListEntry } from './listEntry';
-import { compareKeys, toSortKey } from './nameOrder';
 
 export type SortOrder = Preferences['sortOrder'];
 

@@ -7,9 +7,9 @@ import { Button, Divider, Icon, Text, Touchable } from '../../../components';
 import type { Product } from '../../../runtime';
 import { sizes, spacing } from '../../../theme';
 import { ProductSummary } from '../../products/ProductSummary';
+import { LatestPrice } from '../../purchases/LatestPrice';
+import { RatingBanner } from '../../rating/RatingBanner';
 import { RATING_STYLES } from '../../rating/ratings';
-import { LatestPrice } from '../LatestPrice';
-import { RatingBanner } from '../RatingBanner';
 
 interface ScanCardProps {
   product: Product;
@@ -26,7 +26,6 @@ export function ScanCard({ product, onOpen, onDismiss, onAddPrice }: ScanCardPro
   const isCollapsed = useKeyboardState((keyboard) => keyboard.isVisible);
   const dismissButton = onDismiss && (
     <Touchable
-      accessibilityRole="button"
       aria-label={t('scanner.card.dismiss')}
       onPress={onDismiss}
       style={styles.dismissButton}
@@ -50,7 +49,7 @@ export function ScanCard({ product, onOpen, onDismiss, onAddPrice }: ScanCardPro
         style={styles.scrollView}
       >
         {!isCollapsed && (
-          <Touchable accessibilityRole="button" onPress={onOpen} style={styles.row}>
+          <Touchable onPress={onOpen} style={styles.row}>
             <View style={styles.column}>
               <ProductSummary product={product} />
               {product.notes ? (

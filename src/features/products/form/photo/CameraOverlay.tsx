@@ -8,8 +8,8 @@ import { useIsForeground, useServices } from '../../../../runtime';
 import type { PhotoViewHandle } from '../../../../services/camera';
 import { createStyles, radii, spacing } from '../../../../theme';
 import { CameraNotice } from '../../../scanner/CameraNotice';
-import { DarkHeader } from '../../../scanner/DarkHeader';
 import { useScannerCamera } from '../../../scanner/useScannerCamera';
+import { DarkHeader } from '../../../shared/DarkHeader';
 
 const SHUTTER_SIZE = 64;
 

@@ -13,7 +13,6 @@ import { CameraOverlay } from './CameraOverlay';
 // As high as the tallest lookup status beside it, so that the answer does not move the fields.
 const PHOTO_SIZE = 104;
 const COMPACT_PHOTO_SIZE = 80;
-const MIN_REGULAR_WIDTH = 360;
 
 interface PhotoFieldProps {
   control: ProductFormControl;
@@ -28,7 +27,7 @@ export function PhotoField({
 }: PhotoFieldProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const isCompact = useIsNarrowLayout(MIN_REGULAR_WIDTH);
+  const isCompact = useIsNarrowLayout('medium');
   const { imagePicker } = useServices();
   const { importImage } = useAccount();
   const showToast = useToast();
@@ -60,7 +59,6 @@ export function PhotoField({
   return (
     <>
       <Touchable
-        accessibilityRole="button"
         aria-label={label}
         aria-busy={isImporting}
         disabled={isImporting}

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, Text, useAnnouncement } from '../../components';
 import type { Product } from '../../runtime';
 import { radii, spacing, useTheme } from '../../theme';
-import { RATING_STYLES } from '../rating/ratings';
+import { RATING_STYLES } from './ratings';
 
 interface RatingBannerProps {
   product: Product;

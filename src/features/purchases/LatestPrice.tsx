@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../../components';
 import { spacing } from '../../theme';
-import { usePurchaseFormat } from '../purchases/usePurchaseFormat';
-import { usePurchases } from '../purchases/usePurchases';
+import { usePurchaseFormat } from './usePurchaseFormat';
+import { usePurchases } from './usePurchases';
 
 interface LatestPriceProps {
   productId: string;
@@ -18,17 +18,18 @@ export function LatestPrice({ productId, placeholder }: LatestPriceProps): React
   const { t } = useTranslation();
   const { formatPurchaseDate, formatPurchasePrice } = usePurchaseFormat();
   const [purchase] = usePurchases(productId);
-  if (!purchase)
+  if (!purchase) {
     return placeholder ? (
       <Text variant="bodySmall" color="textMuted">
         {placeholder}
       </Text>
     ) : null;
+  }
 
   return (
     <View accessible style={styles.line}>
       <Text variant="rowTitle">
-        {t('scanner.price.latest', { price: formatPurchasePrice(purchase) })}
+        {t('purchases.latestPrice', { price: formatPurchasePrice(purchase) })}
       </Text>
       <Text variant="caption" color="textMuted" style={styles.origin}>
         {`${purchase.store} · ${formatPurchaseDate(purchase)}`}
