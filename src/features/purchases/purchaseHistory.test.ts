@@ -33,4 +33,10 @@ describe('getDefaultQuantityLabel', () => {
 
     expect(getDefaultQuantityLabel(product, purchases)).toBe('6 x 1 l');
   });
+
+  it('is empty for weighed goods', () => {
+    const cheese = buildProduct({ barcode: '2406024003177' });
+
+    expect(getDefaultQuantityLabel(cheese, [buildPurchase({ quantityLabel: '212 g' })])).toBe('');
+  });
 });

@@ -1,4 +1,5 @@
 import type { Product, Purchase } from '../../db/records';
+import { isVariableMeasure } from '../scanner/isVariableMeasure';
 
 /** Of two purchases on one day, the one entered later counts as newer. */
 export function compareNewestFirst(first: Purchase, second: Purchase): number {
@@ -13,6 +14,8 @@ export function sortNewestFirst(purchases: readonly Purchase[]): Purchase[] {
 
 /** The label of the latest purchase that has one, or else the pack size from the lookup. */
 export function getDefaultQuantityLabel(product: Product, purchases: readonly Purchase[]): string {
+  // Each pack of weighed goods has its own weight, so the last one would give a wrong unit price.
+  if (product.barcode && isVariableMeasure(product.barcode)) return '';
   const labelledPurchase = sortNewestFirst(purchases).find((purchase) => purchase.quantityLabel);
   return labelledPurchase?.quantityLabel ?? product.packageQuantity ?? '';
 }

@@ -10,7 +10,6 @@ import { buildPurchaseSchema } from '../../purchases/purchaseSchema';
 import { usePurchaseFormat } from '../../purchases/usePurchaseFormat';
 import { usePurchases } from '../../purchases/usePurchases';
 import { useSave } from '../../shared/useSave';
-import { isVariableMeasure } from '../isVariableMeasure';
 import { SubmitField } from '../SubmitField';
 import type { Trip } from './TripSheet';
 import type { PriceDraft } from './usePriceDraft';
@@ -32,9 +31,7 @@ export function PriceEntry({ product, trip, draft, onEditTrip }: PriceEntryProps
   const purchases = usePurchases(product.id);
   const inputRef = useRef<TextInputInstance>(null);
 
-  // The previous pack's weight would give this pack a wrong unit price.
-  const hasFixedQuantity = !product.barcode || !isVariableMeasure(product.barcode);
-  const quantityLabel = hasFixedQuantity ? getDefaultQuantityLabel(product, purchases) : '';
+  const quantityLabel = getDefaultQuantityLabel(product, purchases);
   const result = buildPurchaseSchema(t).safeParse({ ...trip, price: draft.text, quantityLabel });
   const quantityDetails = [quantityLabel, result.data && formatUnitPrice(result.data)].filter(
     Boolean,
