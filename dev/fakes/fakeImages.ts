@@ -17,6 +17,7 @@ export function createFakeImageFiles(): ImageFiles {
       files.delete(imageKey);
     },
     listKeys: async () => [...files.keys()],
+    deleteTemporaryFiles: async () => undefined,
   };
 }
 

@@ -62,5 +62,7 @@ export function createBrowserImageFiles(): ImageFiles {
       keyValue.set(imageKey, new Blob([bytes.slice()], { type: 'image/jpeg' }), store),
     deleteFile: (imageKey) => keyValue.del(imageKey, store),
     listKeys: () => keyValue.keys<string>(store),
+    // Pictures and exports stay in memory in the browser.
+    deleteTemporaryFiles: async () => undefined,
   };
 }

@@ -200,3 +200,25 @@ describe('deleteAccount', () => {
     await waitUntil(expectEmptyPhone);
   });
 });
+
+describe('temporary files', () => {
+  it.each([
+    ['launch', () => device.restart()],
+    ['sign-out', () => actions.signOut()],
+    ['account deletion', () => actions.deleteAccount()],
+  ])('are deleted at %s', async (_event, runEvent) => {
+    const deleteTemporaryFiles = jest.spyOn(device.services.imageFiles, 'deleteTemporaryFiles');
+
+    await runEvent();
+
+    expect(deleteTemporaryFiles).toHaveBeenCalled();
+  });
+
+  it('do not prevent sign-out when their deletion fails', async () => {
+    device.services.imageFiles.deleteTemporaryFiles = () => Promise.reject(new Error('EACCES'));
+
+    await actions.signOut();
+
+    expect(device.sessionStatus).toBe('signedOut');
+  });
+});

@@ -73,6 +73,7 @@ export function createSession(
     await keychain.deleteSecret();
     await environment.createAsyncStorage(ACCOUNT_DATABASE_NAME).clear();
     for (const imageKey of await imageFiles.listKeys()) await imageFiles.deleteFile(imageKey);
+    await imageFiles.deleteTemporaryFiles().catch(reportError);
     await environment.clearImageCache().catch(reportError);
   }
 
@@ -95,6 +96,7 @@ export function createSession(
     const accountId = await deviceDatabase.readAccountId();
     // This also removes the tokens that an earlier installation left in the iOS keychain.
     if (accountId === null) return enterSignedOut();
+    await imageFiles.deleteTemporaryFiles().catch(reportError);
     const tokens = await readTokens(keychain, accountId).catch((error: unknown) => {
       // Signing in again repairs an unreadable keychain entry, and keeps the data.
       reportError(error);

@@ -11,7 +11,10 @@ export interface JpegOptions {
 }
 
 export interface ImageResizer {
-  /** Encodes the picture at `uri` as an upright JPEG without metadata. */
+  /**
+   * Encodes the picture at `uri` as an upright JPEG without metadata. Deletes the file if it is the
+   * camera's or the picker's; a further call with the same `uri` and `maxSide` still succeeds.
+   */
   encodeJpeg(uri: string, options: JpegOptions): Promise<Uint8Array>;
 }
 
@@ -24,4 +27,6 @@ export interface ImageFiles {
   /** Does nothing when there is no local copy. */
   deleteFile(imageKey: string): Promise<void>;
   listKeys(): Promise<string[]>;
+  /** Deletes the files that have no image key: unused pictures, interrupted writes and exports. */
+  deleteTemporaryFiles(): Promise<void>;
 }

@@ -2,6 +2,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { v4 as createUuid } from 'uuid';
 
 import type { ImageFiles } from '../../images';
+import { createTemporaryFile, deleteTemporaryFiles } from '../temporaryFiles';
 
 const EXTENSION = '.jpg';
 const imageDirectory = new Directory(Paths.document, 'images');
@@ -22,8 +23,7 @@ export const imageFiles: ImageFiles = {
 
   async writeBytes(imageKey, bytes) {
     // The move is atomic, so an interrupted write leaves no truncated image to display or upload.
-    const temporaryFile = new File(Paths.cache, createUuid());
-    temporaryFile.create();
+    const temporaryFile = createTemporaryFile(createUuid());
     await temporaryFile.write(bytes);
     imageDirectory.create({ idempotent: true });
     await temporaryFile.move(getFile(imageKey), { overwrite: true });
@@ -38,4 +38,6 @@ export const imageFiles: ImageFiles = {
     if (!imageDirectory.exists) return [];
     return imageDirectory.list().map(({ name }) => Paths.basename(name, EXTENSION));
   },
+
+  deleteTemporaryFiles,
 };

@@ -1,6 +1,7 @@
 import { Image as ExpoImage } from 'expo-image';
 import { Images } from 'react-native-nitro-image';
 
+import { deleteTemporaryPicture } from '../temporaryFiles';
 import { imageResizer } from './imageResizer';
 
 jest.mock('expo-image', () => ({
@@ -9,6 +10,7 @@ jest.mock('expo-image', () => ({
 jest.mock('react-native-nitro-image', () => ({
   Images: { loadFromFileAsync: jest.fn(), createBlankImageAsync: jest.fn() },
 }));
+jest.mock('../temporaryFiles', () => ({ deleteTemporaryPicture: jest.fn() }));
 
 const URI = 'file:///photo.heic';
 const START_OF_IMAGE = [0xff, 0xd8];
@@ -21,8 +23,15 @@ function encodePhoto(quality = 0.8) {
 }
 
 beforeEach(() => {
+  const cachePaths = new Map();
+  jest.clearAllMocks();
   jest.mocked(ExpoImage.loadAsync).mockResolvedValue({ release: jest.fn() });
-  jest.mocked(ExpoImage.getCachePathAsync).mockResolvedValue('/cache/upright');
+  jest
+    .mocked(ExpoImage.writeToCacheAsync)
+    .mockImplementation(async (_image, key) => cachePaths.set(key, '/cache/upright'));
+  jest
+    .mocked(ExpoImage.getCachePathAsync)
+    .mockImplementation(async (key) => cachePaths.get(key) ?? null);
   jest.mocked(Images.loadFromFileAsync).mockResolvedValue({ width: 900, height: 1200 });
   jest.mocked(Images.createBlankImageAsync).mockResolvedValue({
     renderIntoAsync: async () => ({ toEncodedImageDataAsync: encodeImage }),
@@ -46,6 +55,20 @@ describe('encodeJpeg', () => {
     await encodePhoto();
 
     expect(Images.loadFromFileAsync).toHaveBeenLastCalledWith('/cache/upright');
+  });
+
+  it('deletes the original', async () => {
+    await encodePhoto();
+
+    expect(deleteTemporaryPicture).toHaveBeenCalledWith(URI);
+  });
+
+  it('encodes at a second quality without the original', async () => {
+    await encodePhoto(0.85);
+
+    await encodePhoto(0.7);
+
+    expect(ExpoImage.loadAsync).toHaveBeenCalledTimes(1);
   });
 
   it("converts the quality to the encoder's percentage", async () => {

@@ -1,19 +1,13 @@
 import { Image as ExpoImage } from 'expo-image';
 import { type Image, Images } from 'react-native-nitro-image';
-import { v4 as createUuid } from 'uuid';
 
 import type { ImageResizer } from '../../images';
+import { deleteTemporaryPicture } from '../temporaryFiles';
 import { stripJpegMetadata } from './stripJpegMetadata';
 
 const OPAQUE_WHITE = { r: 1, g: 1, b: 1, a: 1 };
 
-/**
- * expo-image applies the EXIF orientation and subsamples while decoding, but has no JPEG encoder.
- * Nitro Image has one, but on Android ignores the orientation and decodes at full size. The
- * decoded pixels pass from the first to the second through expo-image's disk cache.
- */
-async function decodeUpright(uri: string, maxSide: number): Promise<Image> {
-  const cacheKey = createUuid();
+async function cacheUprightCopy(uri: string, maxSide: number, cacheKey: string): Promise<string> {
   const imageRef = await ExpoImage.loadAsync({ uri }, { maxWidth: maxSide, maxHeight: maxSide });
   try {
     await ExpoImage.writeToCacheAsync(imageRef, cacheKey);
@@ -23,6 +17,21 @@ async function decodeUpright(uri: string, maxSide: number): Promise<Image> {
 
   const cachePath = await ExpoImage.getCachePathAsync(cacheKey);
   if (!cachePath) throw new Error(`The image cache has no decoded copy of ${uri}`);
+  return cachePath;
+}
+
+/**
+ * expo-image applies the EXIF orientation and subsamples while decoding, but has no JPEG encoder.
+ * Nitro Image has one, but on Android ignores the orientation and decodes at full size. The
+ * decoded pixels pass from the first to the second through expo-image's disk cache.
+ */
+async function decodeUpright(uri: string, maxSide: number): Promise<Image> {
+  const cacheKey = `upright:${maxSide}:${uri}`;
+  const cachePath =
+    (await ExpoImage.getCachePathAsync(cacheKey)) ??
+    (await cacheUprightCopy(uri, maxSide, cacheKey));
+  // The original's EXIF data can hold a location.
+  deleteTemporaryPicture(uri);
   return Images.loadFromFileAsync(cachePath);
 }
 
