@@ -1,6 +1,6 @@
 import { appleAuth, appleAuthAndroid } from '@invertase/react-native-apple-authentication';
 import { GoogleSignin } from '@react-native-google-signin/google-signin';
-import { Platform } from 'react-native';
+import { Networking, Platform } from 'react-native';
 
 import { identityProviders } from './identityProviders';
 
@@ -31,6 +31,10 @@ jest.mock('@invertase/react-native-apple-authentication', () => ({
 }));
 
 const { signInWithGoogle, signInWithApple } = identityProviders;
+
+beforeEach(() => {
+  jest.spyOn(Networking, 'clearCookies').mockImplementation();
+});
 
 afterEach(() => jest.clearAllMocks());
 
@@ -120,3 +124,14 @@ describe.each([
     });
   },
 );
+
+describe("Apple's web flow", () => {
+  it('retains no cookies', async () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    jest.mocked(appleAuthAndroid.signIn).mockResolvedValue({ id_token: 'token', code: 'code' });
+
+    await signInWithApple();
+
+    expect(Networking.clearCookies).toHaveBeenCalled();
+  });
+});

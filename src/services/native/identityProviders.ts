@@ -1,6 +1,7 @@
 import { appleAuth, appleAuthAndroid } from '@invertase/react-native-apple-authentication';
 import { GoogleSignin, isErrorWithCode } from '@react-native-google-signin/google-signin';
-import { Platform } from 'react-native';
+import { noop } from 'es-toolkit';
+import { Networking, Platform } from 'react-native';
 import { v4 as createUuid } from 'uuid';
 
 import type { AppleCredential, GoogleCredential, IdentityProviders } from '../identityProviders';
@@ -59,6 +60,9 @@ async function openAppleWebFlow(nonce: string): Promise<AppleResponse | null> {
       return null;
     }
     throw error;
+  } finally {
+    // The web view's cookies would keep the Apple Account's session after sign-out.
+    Networking.clearCookies(noop);
   }
 }
 
