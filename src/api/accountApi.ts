@@ -33,8 +33,6 @@ export function createAccountApi(sendRequest: SendRequest): AccountApi {
     async downloadImage(imageKey) {
       const body = await sendRequest<ArrayBuffer>({
         url: `/media/${imageKey}`,
-        // Sign-out cannot clear the platform's HTTP cache.
-        headers: { 'Cache-Control': 'no-store' },
         responseType: 'arraybuffer',
         timeout: IMAGE_TIMEOUT_MS,
       });

@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useLayoutEffect } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useLayoutEffect } from 'react';
 import { BackHandler, Keyboard, Platform, Pressable, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
@@ -21,14 +21,16 @@ export function Overlay({ justifyContent, onClose, children }: OverlayProps): Re
   // A layout effect runs before the portal's content mounts, so a field in it keeps its autoFocus.
   useLayoutEffect(() => Keyboard.dismiss(), []);
 
+  // The newest listener runs first, so subscribing only once keeps the overlays in their order.
+  const handleBackPress = useEffectEvent(onClose);
   useEffect(() => {
     if (Platform.OS !== 'android') return undefined;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
+      handleBackPress();
       return true;
     });
     return () => subscription.remove();
-  }, [onClose]);
+  }, []);
 
   return (
     <Portal>

@@ -30,7 +30,12 @@ export function PortalProvider({ children }: { children: ReactNode }): ReactNode
         {children}
       </View>
       {Array.from(layers, ([id, content], index) => (
-        <View key={id} aria-hidden={index < layers.size - 1} style={StyleSheet.absoluteFill}>
+        <View
+          key={id}
+          aria-hidden={index < layers.size - 1}
+          collapsable={false}
+          style={StyleSheet.absoluteFill}
+        >
           {content}
         </View>
       ))}

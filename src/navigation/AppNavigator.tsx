@@ -16,6 +16,9 @@ import { SyncStatusScreen } from '../features/syncStatus/SyncStatusScreen';
 import { durations } from '../theme';
 import { TabNavigator } from './TabNavigator';
 
+// Since iOS 26 a swipe anywhere goes back, which would close a form or a zoomed picture by accident.
+const EDGE_SWIPE_ONLY = { fullScreenGestureEnabled: false };
+
 const Stack = createNativeStackNavigator<AppRoutes>();
 
 export function AppNavigator(): ReactNode {
@@ -33,13 +36,13 @@ export function AppNavigator(): ReactNode {
       <Stack.Screen name="SyncStatus" component={SyncStatusScreen} />
       <Stack.Screen name="Licenses" component={LicensesScreen} />
       {/* These slide up like modals but stay cards: a native modal would cover sheets and dialogs. */}
-      <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>
+      <Stack.Group screenOptions={{ ...EDGE_SWIPE_ONLY, animation: 'slide_from_bottom' }}>
         <Stack.Screen name="NewProduct" component={NewProductScreen} />
         <Stack.Screen name="EditProduct" component={EditProductScreen} />
         <Stack.Screen name="PurchaseForm" component={PurchaseFormScreen} />
         <Stack.Screen name="Paywall" component={PaywallScreen} />
       </Stack.Group>
-      <Stack.Group screenOptions={{ animation: 'fade' }}>
+      <Stack.Group screenOptions={{ ...EDGE_SWIPE_ONLY, animation: 'fade' }}>
         <Stack.Screen name="Scanner" component={ScannerScreen} />
         <Stack.Screen name="ProductImage" component={ProductImageScreen} />
       </Stack.Group>

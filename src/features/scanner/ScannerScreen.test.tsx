@@ -37,8 +37,9 @@ describe('an owned barcode', () => {
 
     await typeBarcode(OWNED_BARCODE);
 
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenLastCalledWith(
       'Never again. Truffle crisps. You rated this red',
+      { queue: true },
     );
   });
 
