@@ -1,12 +1,12 @@
-import type { Billing, Plan } from '../../src/services/billing';
+import type { Billing, Plan, PlanId } from '../../src/services/billing';
 import type { Keychain } from '../../src/services/keychain';
 import type { FakeControls } from './fakeControls';
 import { buildSubscription, type StoreState, type Subscription } from './storeState';
 
-const PLANS: Plan[] = [
-  { id: 'monthly', displayPrice: '€1.99', priceMicros: 1_990_000, currency: 'EUR' },
-  { id: 'yearly', displayPrice: '€14.99', priceMicros: 14_990_000, currency: 'EUR' },
-];
+function buildPlan(id: PlanId, euros: number, locale: string): Plan {
+  const displayPrice = euros.toLocaleString(locale, { style: 'currency', currency: 'EUR' });
+  return { id, displayPrice, priceMicros: Math.round(euros * 1e6), currency: 'EUR' };
+}
 
 export interface FakeBilling extends Billing {
   /** Changes the store account's subscription outside the app: an approval, or with null a lapse. */
@@ -18,7 +18,10 @@ export function createFakeBilling(
   controls: FakeControls,
   storeState: StoreState,
   keychain: Keychain,
+  locale = 'en',
 ): FakeBilling {
+  const changeListeners = new Set<() => void>();
+
   async function getStoreAccount(): Promise<string> {
     const { storeAccount } = controls.getState();
     if (storeAccount) return storeAccount;
@@ -45,7 +48,7 @@ export function createFakeBilling(
   return {
     async getPlans() {
       await connectToStore();
-      return PLANS;
+      return [buildPlan('monthly', 1.99, locale), buildPlan('yearly', 14.99, locale)];
     },
     async purchase(planId) {
       await connectToStore();
@@ -69,8 +72,15 @@ export function createFakeBilling(
       await connectToStore();
       return controls.getState().requiresRestore ? null : getActiveSubscription();
     },
+    subscribeToChanges(listener) {
+      changeListeners.add(listener);
+      return () => void changeListeners.delete(listener);
+    },
     getManageUrl: (productId) => `about:blank#${productId}`,
-    setSubscription,
+    async setSubscription(subscription) {
+      await setSubscription(subscription);
+      changeListeners.forEach((listener) => listener());
+    },
   };
 }
 

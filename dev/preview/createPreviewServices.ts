@@ -19,7 +19,12 @@ export function createPreviewServices(): Services & { billing: FakeBilling } {
   const { endpoints } = settings.getState();
   const { standInsUrl } = endpoints;
   return {
-    billing: createFakeBilling(controls, createHttpStoreState(standInsUrl), browserKeychain),
+    billing: createFakeBilling(
+      controls,
+      createHttpStoreState(standInsUrl),
+      browserKeychain,
+      navigator.language,
+    ),
     camera: createFakeCamera(controls),
     config: buildAppConfig(endpoints),
     connectivity: createFakeConnectivity(controls),

@@ -30,6 +30,8 @@ export interface Billing {
   restore(): Promise<StoreEntitlement | null>;
   /** Resolves to null when the store reports no active subscription. */
   getEntitlement(): Promise<StoreEntitlement | null>;
+  /** Reports a change outside `purchase`, such as an approval. Returns the unsubscribe function. */
+  subscribeToChanges(listener: () => void): () => void;
   /** The store's page for changing or cancelling the subscription to `productId`. */
   getManageUrl(productId: string): string;
 }

@@ -31,7 +31,7 @@ function getEntitlementStatus(mirror: Entitlement | null, now: number): Entitlem
   return now < expiryTime || isInGracePeriod ? 'premium' : 'lapsed';
 }
 
-/** Checks with the store now, on reconnect, on foreground and at the expiry. */
+/** Checks with the store now, on reconnect, on foreground, on a change and at the expiry. */
 export function startEntitlementStore(
   scope: AccountScope,
   billing: Billing,
@@ -104,6 +104,7 @@ export function startEntitlementStore(
   }
 
   subscribeToResume(scope, refreshMirror);
+  addCleanup(scope, billing.subscribeToChanges(refreshMirror));
   addCleanup(scope, () => cancelExpiryTimer?.());
   void refreshMirror();
   return store;

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { buildSubscription } from '../../../../dev/fakes/storeState';
 import { buildProduct } from '../../../../dev/testing/factories';
 import { pressButton } from '../../../../dev/testing/interactions';
 import { renderApp } from '../../../../dev/testing/renderApp';
@@ -50,6 +51,16 @@ it.each([
   await pressButton('Restore purchases');
 
   expect(await screen.findByRole('alert')).toHaveTextContent(message);
+});
+
+it('unlocks when a pending purchase is approved', async () => {
+  const { controls } = await openPaywall('pending');
+  await pressButton(/^Subscribe/);
+  await screen.findByText(/waiting for approval/);
+
+  await controls.setSubscription(buildSubscription('yearly'));
+
+  expect(await screen.findByText('Premium is unlocked')).toBeOnTheScreen();
 });
 
 it('says that the store does not answer', async () => {

@@ -93,6 +93,11 @@ export function createBilling(store: StoreBilling): Billing {
       return getEntitlement();
     },
 
+    subscribeToChanges(listener) {
+      const subscription = store.addListener('purchasesChanged', listener);
+      return () => subscription.remove();
+    },
+
     getManageUrl(productId) {
       if (Platform.OS === 'ios') return 'https://apps.apple.com/account/subscriptions';
       const query = `sku=${encodeURIComponent(productId)}&package=${appManifest.expo.android.package}`;
