@@ -1,12 +1,10 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
-import { createStyles, radii, spacing } from '../theme';
+import { createStyles, radii, spacing, useIsShortLayout } from '../theme';
 import { Button, type ButtonProps } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
-
-const SHORT_WINDOW_HEIGHT = 700;
 
 interface EmptyStateProps {
   icon: IconName;
@@ -25,7 +23,7 @@ export function EmptyState({
   action,
 }: EmptyStateProps): ReactNode {
   const styles = useStyles();
-  const diameter = useWindowDimensions().height < SHORT_WINDOW_HEIGHT ? 96 : 152;
+  const diameter = useIsShortLayout() ? 96 : 152;
 
   return (
     <View style={styles.container}>

@@ -1,11 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { ListGroup, ListRow, Logo, Text } from '../../../components';
-import { spacing } from '../../../theme';
-import { canCreateProduct, FREE_PRODUCT_LIMIT } from '../productLimit';
-import { useLimitStatus } from '../useLimitStatus';
+import { ListGroup, ListRow } from '../../../components';
 
 const BENEFITS = [
   { name: 'unlimited', icon: 'infinity' },
@@ -14,45 +10,14 @@ const BENEFITS = [
   { name: 'organic', icon: 'leaf' },
 ] as const;
 
-export function PaywallBenefits({
-  unsavedProductName,
-}: {
-  unsavedProductName?: string;
-}): ReactNode {
+export function PaywallBenefits(): ReactNode {
   const { t } = useTranslation();
-  const isAtLimit = !canCreateProduct(useLimitStatus());
 
   return (
-    <>
-      <View style={styles.heading}>
-        <Logo size={56} />
-        <View style={styles.titles}>
-          <Text variant="eyebrow" color="textMuted">
-            {t('premium.paywall.eyebrow')}
-          </Text>
-          <Text role="heading" variant="title">
-            {t('premium.paywall.title')}
-          </Text>
-        </View>
-      </View>
-      <Text variant="bodySmall" color="textMuted">
-        {isAtLimit
-          ? t('premium.paywall.limitReached', { limit: FREE_PRODUCT_LIMIT })
-          : t('premium.paywall.introduction')}
-        {unsavedProductName
-          ? ` ${t('premium.paywall.readyToSave', { name: unsavedProductName })}`
-          : null}
-      </Text>
-      <ListGroup>
-        {BENEFITS.map(({ name, icon }) => (
-          <ListRow key={name} icon={icon} title={t(`premium.paywall.benefits.${name}`)} />
-        ))}
-      </ListGroup>
-    </>
+    <ListGroup>
+      {BENEFITS.map(({ name, icon }) => (
+        <ListRow key={name} icon={icon} title={t(`premium.paywall.benefits.${name}`)} />
+      ))}
+    </ListGroup>
   );
 }
-
-const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  titles: { flex: 1 },
-});

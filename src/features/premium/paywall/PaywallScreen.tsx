@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import {
   Banner,
@@ -13,9 +13,11 @@ import {
 } from '../../../components';
 import { useIsPremium } from '../../../runtime';
 import type { PlanId } from '../../../services/billing';
+import { useIsShortLayout } from '../../../theme';
 import type { ScreenProps } from '../../routes';
 import { LegalLinks } from '../../shared/LegalLinks';
 import { PaywallBenefits } from './PaywallBenefits';
+import { PaywallHeading } from './PaywallHeading';
 import { PlanPicker, PlanPickerSkeleton } from './PlanPicker';
 import { type CheckoutNotice, useCheckout } from './useCheckout';
 import { usePlans } from './usePlans';
@@ -32,6 +34,8 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
   const { t } = useTranslation();
   const showToast = useToast();
   const isPremium = useIsPremium();
+  // The plans and their terms must be in view together with the Subscribe button.
+  const arePlansFirst = useIsShortLayout();
   const { status, plans, reloadPlans } = usePlans();
   const { notice, activeRequest, purchasePlan, restorePurchases } = useCheckout();
   const [preferredPlanId, setPreferredPlanId] = useState<PlanId>('yearly');
@@ -54,7 +58,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
       isCompact
       isDisabled={activeRequest === 'purchase'}
       onPress={restorePurchases}
-      style={{ flexShrink: 1 }}
+      style={styles.restoreButton}
     />
   );
 
@@ -96,7 +100,8 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
 
   return (
     <Screen header={<Header dismissal="close" trailing={restoreButton} />} footer={footer}>
-      <PaywallBenefits unsavedProductName={route.params?.unsavedProductName} />
+      <PaywallHeading unsavedProductName={route.params?.unsavedProductName} />
+      {!arePlansFirst && <PaywallBenefits />}
       {status === 'loading' && <PlanPickerSkeleton />}
       {status === 'loaded' && (
         <PlanPicker
@@ -112,6 +117,9 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
         </Text>
         <LegalLinks />
       </View>
+      {arePlansFirst && <PaywallBenefits />}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ restoreButton: { flexShrink: 1 } });
