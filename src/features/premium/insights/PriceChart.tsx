@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit';
+import { maxBy } from 'es-toolkit';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,41 +12,40 @@ import { StoreLegend } from './StoreLegend';
 
 interface PriceChartProps {
   purchases: Purchase[];
-  currency: string;
+  /** Also sets the chart's currency. */
+  bestPurchase: Purchase;
 }
 
-export function PriceChart({ purchases, currency }: PriceChartProps): ReactNode {
+export function PriceChart({ purchases, bestPurchase }: PriceChartProps): ReactNode {
+  const { currency } = bestPurchase;
   const { t } = useTranslation();
   const { formatPurchaseDate, formatPurchasePrice } = usePurchaseFormat();
   const histories = useMemo(() => groupByStore(purchases, currency), [currency, purchases]);
   const [highlightedStoreKey, setHighlightedStoreKey] = useState<string | null>(null);
   const [selectedPurchaseId, setSelectedPurchaseId] = useState<string | null>(null);
 
-  const purchasesByPrice = sortBy(
-    histories.flatMap((history) => history.purchases),
-    [({ price }) => toCents(price)],
-  );
-  const [lowest, ...otherPurchases] = purchasesByPrice;
-  const highest = otherPurchases.at(-1);
-  if (!lowest || !highest) {
+  const plottedPurchases = histories.flatMap((history) => history.purchases);
+  const highest = maxBy(plottedPurchases, ({ price }) => toCents(price));
+  if (!highest || plottedPurchases.length < 2) {
     return <Banner icon="chart-line" message={t('premium.needsAnotherPurchase')} />;
   }
 
   const highlightedHistory = histories.find(({ storeKey }) => storeKey === highlightedStoreKey);
-  const selected = purchasesByPrice.find(({ id }) => id === selectedPurchaseId);
+  const selected = plottedPurchases.find(({ id }) => id === selectedPurchaseId);
 
   return (
     <>
       <PricePlot
         histories={histories}
         highestPurchase={highest}
+        bestPurchase={bestPurchase}
         highlightedHistory={highlightedHistory}
         selectedPurchaseId={selectedPurchaseId}
         onSelect={setSelectedPurchaseId}
         accessibilityLabel={t('premium.chartSummary', {
           count: histories.length,
-          purchaseCount: purchasesByPrice.length,
-          lowest: formatPurchasePrice(lowest),
+          purchaseCount: plottedPurchases.length,
+          lowest: formatPurchasePrice(bestPurchase),
           highest: formatPurchasePrice(highest),
         })}
       />

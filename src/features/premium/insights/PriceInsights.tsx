@@ -43,7 +43,7 @@ export function PriceInsights({ product }: { product: Product }): ReactNode {
           })}
         />
       )}
-      {best && <PriceChart purchases={purchases} currency={currency} />}
+      {best && <PriceChart purchases={purchases} bestPurchase={best} />}
       {excludedCount > 0 && (
         <Text variant="caption" color="textMuted">
           {t('premium.otherCurrencies', { count: excludedCount })}

@@ -3,11 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector, useTapGesture } from 'react-native-gesture-handler';
 import { Circle, Svg } from 'react-native-svg';
 
-import { formatPrice } from '../../../i18n/format';
-import { useLanguage } from '../../../i18n/LanguageProvider';
 import type { Purchase } from '../../../runtime';
 import { spacing, useTheme } from '../../../theme';
-import { ChartAxes, DATE_LABEL_WIDTH } from './ChartAxes';
+import { ChartAxes, useLabelSizes } from './ChartAxes';
 import { computeChartLayout, findNearestPoint } from './chartLayout';
 import type { StoreHistory } from './priceStatistics';
 import { SeriesLine } from './SeriesLine';
@@ -15,7 +13,6 @@ import { SeriesLine } from './SeriesLine';
 const BASE_HEIGHT = 144;
 const HEIGHT_PER_SERIES = 14;
 const MAX_HEIGHT = 260;
-const LABEL_CHARACTER_WIDTH = 6.5;
 /** With more points than this, markers would hide the lines, so only the latest keeps one. */
 const DENSE_POINT_COUNT = 30;
 
@@ -23,6 +20,7 @@ interface PricePlotProps {
   histories: StoreHistory[];
   /** Sets the currency and the width of the price labels. */
   highestPurchase: Purchase;
+  bestPurchase: Purchase;
   highlightedHistory: StoreHistory | undefined;
   selectedPurchaseId: string | null;
   onSelect(purchaseId: string): void;
@@ -31,35 +29,35 @@ interface PricePlotProps {
 
 export function PricePlot({
   histories,
-  highestPurchase: { price: highestPrice, currency },
+  highestPurchase,
+  bestPurchase,
   highlightedHistory,
   selectedPurchaseId,
   onSelect,
   accessibilityLabel,
 }: PricePlotProps): ReactNode {
   const { colors } = useTheme();
-  const language = useLanguage();
   const [width, setWidth] = useState(0);
   const height = Math.min(BASE_HEIGHT + histories.length * HEIGHT_PER_SERIES, MAX_HEIGHT);
-  // One character spare, since the top tick can have a digit more than the highest price.
-  const gridLeft =
-    (formatPrice(highestPrice, currency, language).length + 1) * LABEL_CHARACTER_WIDTH;
+  const labelSizes = useLabelSizes(highestPurchase);
+  const { priceWidth, dateWidth, height: labelHeight } = labelSizes;
 
   const layout = useMemo(() => {
     const area = {
-      left: gridLeft + spacing.md,
+      left: priceWidth + spacing.md,
       right: width - spacing.md,
       top: spacing.md,
-      bottom: height - spacing.xl - spacing.xs,
+      bottom: height - labelHeight * 2,
     };
-    const maxDateTickCount = Math.max(2, Math.floor((area.right - area.left) / DATE_LABEL_WIDTH));
+    const maxDateTickCount = Math.max(2, Math.floor((area.right - area.left) / dateWidth));
     return computeChartLayout(histories, area, maxDateTickCount);
-  }, [gridLeft, height, histories, width]);
+  }, [dateWidth, height, histories, labelHeight, priceWidth, width]);
 
   const isDimmed = (index: number): boolean =>
     highlightedHistory !== undefined && histories[index] !== highlightedHistory;
   const activePoints = layout.series.filter((_points, index) => !isDimmed(index)).flat();
   const isDense = activePoints.length > DENSE_POINT_COUNT;
+  const bestPoint = activePoints.find(({ purchase }) => purchase === bestPurchase);
   const selectedPoint = activePoints.find(({ purchase }) => purchase.id === selectedPurchaseId);
   const tapGesture = useTapGesture({
     runOnJS: true,
@@ -80,8 +78,22 @@ export function PricePlot({
       >
         {width > 0 && (
           <>
-            <ChartAxes layout={layout} currency={currency} gridLeft={gridLeft} width={width} />
+            <ChartAxes
+              layout={layout}
+              currency={highestPurchase.currency}
+              labelSizes={labelSizes}
+              width={width}
+            />
             <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
+              {bestPoint && (
+                <Circle
+                  cx={bestPoint.x}
+                  cy={bestPoint.y}
+                  r={11}
+                  fill={colors.primary}
+                  opacity={0.2}
+                />
+              )}
               {selectedPoint && (
                 <Circle
                   cx={selectedPoint.x}
