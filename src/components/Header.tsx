@@ -9,13 +9,19 @@ import { Text } from './Text';
 
 interface HeaderProps {
   title?: string;
+  titleLineCount?: number;
   /** `close` for a task that the user abandons, `back` for a screen that they navigated into. */
   dismissal?: 'back' | 'close';
   trailing?: ReactNode;
 }
 
 /** The header of a stack screen. */
-export function Header({ title, dismissal = 'back', trailing }: HeaderProps): ReactNode {
+export function Header({
+  title,
+  titleLineCount = 2,
+  dismissal = 'back',
+  trailing,
+}: HeaderProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
@@ -28,7 +34,7 @@ export function Header({ title, dismissal = 'back', trailing }: HeaderProps): Re
       />
       <View style={styles.title}>
         {title ? (
-          <Text role="heading" variant="subtitle" numberOfLines={2}>
+          <Text role="heading" variant="subtitle" numberOfLines={titleLineCount}>
             {title}
           </Text>
         ) : null}

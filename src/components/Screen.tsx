@@ -12,6 +12,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles, spacing } from '../theme';
 import { ToastOutlet } from './Toast';
 
+const SCROLL_EVENT_INTERVAL_MS = 16;
+
 interface ScreenProps {
   header?: ReactNode;
   /** The main actions. They stay at the bottom, and above the keyboard. */
@@ -21,6 +23,7 @@ interface ScreenProps {
   /** False when `children` is a list that scrolls and pads itself. */
   isScrollable?: boolean;
   scrollRef?: Ref<KeyboardAwareScrollViewRef>;
+  onScroll?(offset: number): void;
   children: ReactNode;
 }
 
@@ -31,24 +34,34 @@ export function Screen({
   floatingAction,
   isScrollable = true,
   scrollRef,
+  onScroll,
   children,
 }: ScreenProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const [footerHeight, setFooterHeight] = useState(0);
+  const [isScrolled, setIsScrolled] = useState(false);
   const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
   const bottomInset = isAboveTabBar ? 0 : insets.bottom;
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       {header}
+      <View
+        style={[styles.headerBorder, isScrolled && isScrollable && styles.visibleHeaderBorder]}
+      />
       {isScrollable ? (
         <KeyboardAwareScrollView
           ref={scrollRef}
           bottomOffset={footerHeight + spacing.xxl}
           keyboardDismissMode="interactive"
           keyboardShouldPersistTaps="handled"
+          scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
+          onScroll={({ nativeEvent: { contentOffset } }) => {
+            setIsScrolled(contentOffset.y > spacing.xs);
+            onScroll?.(contentOffset.y);
+          }}
           contentContainerStyle={styles.scrollContent}
           style={styles.body}
         >
@@ -79,6 +92,8 @@ export function Screen({
 
 const useStyles = createStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
+  headerBorder: { height: 1, marginTop: -1 },
+  visibleHeaderBorder: { backgroundColor: colors.border },
   body: { flex: 1 },
   scrollContent: {
     flexGrow: 1,

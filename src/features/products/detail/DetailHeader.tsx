@@ -6,7 +6,12 @@ import { type Product, useCollectionActions } from '../../../runtime';
 import { useAppNavigation } from '../../routes';
 import { useSave } from '../../shared/useSave';
 
-export function DetailHeader({ product }: { product: Product }): ReactNode {
+interface DetailHeaderProps {
+  product: Product;
+  hasTitle: boolean;
+}
+
+export function DetailHeader({ product, hasTitle }: DetailHeaderProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const actions = useCollectionActions();
@@ -37,6 +42,8 @@ export function DetailHeader({ product }: { product: Product }): ReactNode {
   return (
     <>
       <Header
+        title={hasTitle ? product.name : undefined}
+        titleLineCount={1}
         trailing={
           <>
             <IconButton icon="pencil-outline" label={t('detail.edit')} onPress={editProduct} />

@@ -1,4 +1,4 @@
-import { type ReactNode, useDeferredValue } from 'react';
+import { type ReactNode, useDeferredValue, useState } from 'react';
 
 import { Screen } from '../../../components';
 import { type Product, useIsPremium } from '../../../runtime';
@@ -19,16 +19,21 @@ import { DetailFooter } from './DetailFooter';
 import { DetailHeader } from './DetailHeader';
 import { ProductOverview } from './ProductOverview';
 
+// Past this offset the product's name has left the view, also below the rating banner.
+const NAME_SCROLL_OFFSET = 160;
+
 export function ProductDetailScreen({ route }: ScreenProps<'ProductDetail'>): ReactNode {
   const { productId, isScanResult } = route.params;
   const product = useProduct(productId);
+  const [isNameScrolledAway, setIsNameScrolledAway] = useState(false);
   // After a scan, the first frame holds only the answer, whose cost does not grow with the data.
   const areSectionsRendered = useDeferredValue(true, !isScanResult);
   if (!product) return <DeletedRecordScreen entity="product" />;
 
   return (
     <Screen
-      header={<DetailHeader product={product} />}
+      header={<DetailHeader product={product} hasTitle={isNameScrolledAway} />}
+      onScroll={(offset) => setIsNameScrolledAway(offset > NAME_SCROLL_OFFSET)}
       footer={<DetailFooter productId={product.id} />}
     >
       {isScanResult && <RatingBanner product={product} />}
