@@ -79,7 +79,7 @@ test('paywall', async ({ openApp, capture, t }) => {
   await expect(page.getByRole('alert')).toBeVisible();
   await capture('paywall-nothing-to-restore');
 
-  const subscribeButton = page.getByRole('button', { name: /14\.99/ });
+  const subscribeButton = page.getByRole('button', { name: /14[.,]99/ });
   await setControls({ isBillingPaused: true });
   await subscribeButton.click();
   await capture('paywall-purchasing');
