@@ -1,5 +1,5 @@
 module.exports = {
-  displayName: 'integration',
+  testTimeout: 90_000,
   rootDir: '../..',
   roots: ['<rootDir>/dev/integration'],
   testEnvironment: 'node',

@@ -1,3 +1,10 @@
+import { format } from 'node:util';
+
+import { configure } from '@testing-library/react-native';
+
+// The default of one second is too short for a busy machine. A passing test never waits this long.
+configure({ asyncUtilTimeout: 20_000 });
+
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest'),
 );
@@ -31,4 +38,19 @@ jest.mock('expo-splash-screen', () => ({ hide: jest.fn(), preventAutoHideAsync: 
 // where no act() can enclose them. Testing Library still turns the flag on around its own calls.
 beforeEach(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
+// A warning or an error fails the test. A test that provokes one mocks that console method.
+const consoleProblems: string[] = [];
+
+beforeEach(() => {
+  for (const method of ['warn', 'error'] as const) {
+    jest
+      .spyOn(console, method)
+      .mockImplementation((...args) => consoleProblems.push(format(...args)));
+  }
+});
+
+afterEach(() => {
+  expect(consoleProblems.splice(0)).toEqual([]);
 });

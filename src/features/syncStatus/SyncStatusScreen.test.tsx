@@ -81,7 +81,7 @@ describe('the banner on Products', () => {
     await screen.findByText('Pesto');
     expect(screen.queryByText('1 change waiting')).toBeNull();
 
-    expect(await screen.findByText('1 change waiting', {}, { timeout: 15_000 })).toBeOnTheScreen();
+    expect(await screen.findByText('1 change waiting')).toBeOnTheScreen();
   });
 });
 

@@ -20,7 +20,7 @@ async function openCodeScreen() {
 
 async function skipCountdown() {
   jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 30_000);
-  await screen.findByText('Send a new code', {}, { timeout: 10_000 });
+  await screen.findByText('Send a new code');
 }
 
 it('submits a pasted code without a tap', async () => {
