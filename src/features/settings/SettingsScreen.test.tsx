@@ -47,6 +47,7 @@ describe('the plan', () => {
     const billing = {
       getEntitlement: async () => ({ productId: 'premium', expiresAt }),
       getManageUrl: () => 'about:blank',
+      subscribeToChanges: () => jest.fn(),
     };
 
     await openSettings({ services: { billing } });

@@ -123,7 +123,7 @@ describe('at the free limit', () => {
   it('says so before anything is typed', async () => {
     await renderNewProduct({ products });
 
-    expect(await screen.findByText(/You’ve used all 20 free places/)).toBeOnTheScreen();
+    expect(await screen.findByText(/Your free plan is full at 20 products/)).toBeOnTheScreen();
   });
 
   it('keeps the form when the Paywall closes without a purchase', async () => {

@@ -169,7 +169,7 @@ describe('free limit', () => {
   });
 
   it.each([
-    [19, '1 free place left'],
+    [19, 'Room for 1 more'],
     [20, 'Your free plan is full.'],
     [22, /^You keep all your products/],
   ])('explains the limit at %i products', async (productCount, expectedMessage) => {
