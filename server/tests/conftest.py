@@ -7,13 +7,13 @@ import pytest
 from redis import Redis
 
 from cartlight import create_app
-from cartlight.config import Settings
 from cartlight.extensions import db
 from cartlight.services import accounts
 from cartlight.services.auth import sessions
 from cartlight.services.auth.identity_tokens import get_jwks_client
 from tests.support import backends, identity_issuer
 from tests.support.device import Device
+from tests.support.environment import build_environment
 from tests.support.factories import EMAIL
 from tests.support.mailbox import run_smtp_server
 
@@ -53,21 +53,12 @@ def httpserver_listen_address():
 
 @pytest.fixture(scope="session")
 def environment(mailbox, media_directory, make_httpserver):
-    """Every setting. Unused ones are blank, so that none is inherited from the shell."""
-    return {name.upper(): "" for name in Settings.model_fields} | {
-        "DATABASE_URL": backends.DATABASE_URL.geturl(),
-        "REDIS_URL": backends.REDIS_URL.geturl(),
-        "SECRET_KEY": "a-secret-key-that-only-the-tests-use",
-        "MEDIA_DIRECTORY": str(media_directory),
+    backend_urls = backends.DATABASE_URL.geturl(), backends.REDIS_URL.geturl()
+    return build_environment(*backend_urls, media_directory) | {
         "CORS_ORIGINS": '["https://preview.example"]',
         "TRUSTED_PROXY_COUNT": "1",
-        "MAIL_SERVER": "127.0.0.1",
         "MAIL_PORT": str(mailbox.port),
         "MAIL_USE_TLS": "false",
-        "MAIL_SENDER": "Cartlight <hello@operator.example>",
-        "OPERATOR_NAME": "Example & Co",
-        "OPERATOR_ADDRESS": "1 Example Street",
-        "OPERATOR_EMAIL": "privacy@operator.example",
         "GOOGLE_CLIENT_IDS": json.dumps([identity_issuer.GOOGLE_CLIENT_ID]),
         "GOOGLE_JWKS_URL": make_httpserver.url_for("/google/certs"),
         "APPLE_CLIENT_IDS": json.dumps([identity_issuer.APPLE_CLIENT_ID]),

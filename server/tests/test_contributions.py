@@ -6,16 +6,16 @@ from PIL import Image
 
 from cartlight.extensions import limiter
 from cartlight.tasks.contributions import READ_LIMIT, READ_LIMIT_KEY, send_contribution
-from tests.support.device import get_problem
 from tests.support.factories import (
     BARCODE,
     build_delete,
     build_edit,
-    build_photo_with_metadata,
     build_product,
     build_profile_edit,
     create_id,
 )
+from tests.support.images import build_photo_with_metadata
+from tests.support.responses import get_problem
 
 READ_PATH = re.compile("/api/v2/product/")
 WRITE_PATH = "/cgi/product_jqm2.pl"

@@ -1,8 +1,9 @@
 import logging
 
 from cartlight.services.sync import pull
-from tests.support.device import Device, get_problem
+from tests.support.device import Device
 from tests.support.factories import EMAIL, build_product
+from tests.support.responses import get_problem
 
 
 def send_preflight(client, origin):

@@ -2,8 +2,8 @@ import pytest
 
 from cartlight.tasks import SCHEDULE
 from cartlight.tasks.maintenance import prune_expired_rows
-from tests.support.backends import list_non_empty_tables
 from tests.support.factories import BARCODE, build_product, build_profile_edit
+from tests.support.tables import list_non_empty_tables
 
 
 @pytest.fixture(autouse=True)

@@ -16,12 +16,10 @@ from schemathesis.specs.openapi.checks import (
 
 from cartlight.extensions import limiter
 from cartlight.openapi import render_openapi_document
-from tests.support.device import get_problem
 from tests.support.factories import (
     BARCODE,
     EMAIL,
     build_delete,
-    build_photo_with_metadata,
     build_product,
     build_profile_edit,
     build_purchase,
@@ -36,6 +34,8 @@ from tests.support.identity_issuer import (
     publish_keys,
     sign_claims,
 )
+from tests.support.images import build_photo_with_metadata
+from tests.support.responses import get_problem
 
 DOCUMENT = json.loads((Path(__file__).parent.parent / "openapi.json").read_text())
 SCHEMA = schemathesis.openapi.from_dict(DOCUMENT)

@@ -2,8 +2,7 @@ import httpx
 import pytest
 
 from cartlight.tasks.accounts import retry_account_cleanups
-from tests.support.backends import list_non_empty_tables, list_tables
-from tests.support.device import Device, get_problem
+from tests.support.device import Device
 from tests.support.factories import (
     BARCODE,
     EMAIL,
@@ -14,6 +13,8 @@ from tests.support.factories import (
     build_tag,
 )
 from tests.support.identity_issuer import sign_in_with_apple_grant
+from tests.support.responses import get_problem
+from tests.support.tables import list_non_empty_tables, list_tables
 
 REVOKE_PATH = "/apple/auth/revoke"
 

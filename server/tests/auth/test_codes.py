@@ -2,8 +2,10 @@ from collections import Counter
 
 import pytest
 
-from tests.support.device import Device, get_problem, map_in_parallel
+from tests.support.concurrency import map_in_parallel
+from tests.support.device import Device
 from tests.support.factories import EMAIL
+from tests.support.responses import get_problem
 
 
 def verify_code(client, code, email=EMAIL, **fields):

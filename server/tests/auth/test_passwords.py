@@ -1,7 +1,8 @@
 import pytest
 
-from tests.support.device import Device, get_problem
+from tests.support.device import Device
 from tests.support.factories import EMAIL
+from tests.support.responses import get_problem
 
 PASSWORD = "correct horse"
 NEW_PASSWORD = "battery staple"

@@ -5,7 +5,8 @@ import jwt
 import pytest
 
 from cartlight.services.auth import identity_tokens
-from tests.support.device import Device, get_problem, map_in_parallel
+from tests.support.concurrency import map_in_parallel
+from tests.support.device import Device
 from tests.support.factories import EMAIL
 from tests.support.identity_issuer import (
     APPLE_CLIENT_ID,
@@ -20,6 +21,7 @@ from tests.support.identity_issuer import (
     sign_in_with_apple_grant,
     sign_in_with_provider,
 )
+from tests.support.responses import get_problem
 
 REFUSAL = (401, "invalid_identity_token")
 TOKEN_FAULTS = {

@@ -1,7 +1,7 @@
 import pytest
 
-from tests.support.device import get_problem
 from tests.support.factories import EMAIL, build_product
+from tests.support.responses import get_problem
 
 OTHER_EMAIL = "other@example.com"
 # The suite's TRUSTED_PROXY_COUNT is 1, so the last X-Forwarded-For entry is the client's IP.

@@ -5,7 +5,8 @@ import jwt
 import pytest
 
 from cartlight.services.auth import tokens
-from tests.support.device import get_problem, map_in_parallel
+from tests.support.concurrency import map_in_parallel
+from tests.support.responses import get_problem
 
 
 def refresh_tokens(client, refresh_token):

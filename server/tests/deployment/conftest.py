@@ -1,7 +1,8 @@
 import pytest
 
 from tests.support import backends
-from tests.support.processes import run_gunicorn, run_outage_proxy
+from tests.support.outage_proxy import run_outage_proxy
+from tests.support.processes import run_gunicorn
 
 
 @pytest.fixture(scope="package")
@@ -20,6 +21,5 @@ def redis_proxy():
 def server(environment, postgres_proxy, redis_proxy):
     """A gunicorn process. `device` talks to another process, the one that runs the tests."""
     proxy_urls = {"DATABASE_URL": postgres_proxy.url, "REDIS_URL": redis_proxy.url}
-    with run_gunicorn(environment | proxy_urls) as client:
-        client.get("/health").raise_for_status()
-        yield client
+    with run_gunicorn(environment | proxy_urls) as gunicorn:
+        yield gunicorn.client

@@ -1,33 +1,26 @@
 """Sockets connect to gunicorn while the test process makes the changes, so events cross Redis."""
 
-import json
 from contextlib import ExitStack
 
 import pytest
-import websocket
 
-from tests.support import backends
+from tests.support import backends, sockets
+from tests.support.concurrency import wait_until
 from tests.support.factories import build_product
-from tests.support.processes import TIMEOUT_SECONDS, wait_until
 
 CHANNEL = f"cartlight-socketio{backends.REDIS_URL.path}"
 # Socket.IO packets, as they appear in WebSocket frames.
-CONNECT = "40"
-DISCONNECT = "41"
+DISCONNECT_PACKET = "41"
 CHANGED_EVENT = '42["changed"]'
 INVALID_TOKEN_ERROR = '44{"message":"invalid_token"}'
-SIGN_OUT_PACKETS = [CHANGED_EVENT, DISCONNECT]
+SIGN_OUT_PACKETS = [CHANGED_EVENT, DISCONNECT_PACKET]
 
 
 @pytest.fixture
 def open_socket(server):
-    url = server.base_url.copy_with(scheme="ws").join("/socket.io/?EIO=4&transport=websocket")
-
     def open_socket(auth):
-        socket = websocket.create_connection(str(url), timeout=TIMEOUT_SECONDS)
+        socket = sockets.open_socket(server.base_url, auth)
         cleanup.callback(socket.shutdown)
-        socket.recv()  # The Engine.IO handshake.
-        socket.send(CONNECT + json.dumps(auth))
         return socket
 
     with ExitStack() as cleanup:
@@ -38,7 +31,7 @@ def open_socket(server):
 def connect_device(open_socket, redis):
     def connect_device(device):
         socket = open_socket({"token": device.access_token})
-        assert socket.recv().startswith(CONNECT)
+        assert socket.recv().startswith(sockets.CONNECT_PACKET)
         wait_until(lambda: redis.pubsub_channels(CHANNEL))
         return socket
 
@@ -50,11 +43,11 @@ def sign_out(device):
 
 
 def test_push_notifies_every_device_of_the_user(connect_device, create_device, device):
-    sockets = [connect_device(create_device()) for _ in range(2)]
+    device_sockets = [connect_device(create_device()) for _ in range(2)]
 
     device.push(build_product())
 
-    assert [socket.recv() for socket in sockets] == [CHANGED_EVENT, CHANGED_EVENT]
+    assert [socket.recv() for socket in device_sockets] == [CHANGED_EVENT, CHANGED_EVENT]
 
 
 def test_push_does_not_notify_another_user(connect_device, device, other_user_device):

@@ -3,7 +3,7 @@ from alembic.autogenerate import compare_metadata
 from alembic.migration import MigrationContext
 
 from cartlight.extensions import db
-from tests.support.backends import list_tables
+from tests.support.tables import list_tables
 
 
 def test_models_match_the_migrations(app):

@@ -2,13 +2,10 @@ import pytest
 
 from cartlight.tasks.accounts import retry_account_cleanups
 from tests.support.factories import EMAIL, build_delete, build_product
+from tests.support.responses import get_problem
 
 CREDENTIALS = {"email": EMAIL, "password": "correct horse", "language": "en"}
 OUTAGE = (503, "service_unavailable")
-
-
-def get_problem(response):
-    return response.status_code, response.json()["code"]
 
 
 def test_sync_works_while_redis_is_down(server, redis_proxy, device):

@@ -7,8 +7,9 @@ from PIL import ExifTags, Image
 
 from cartlight.services.media import images
 from cartlight.services.media.jpeg import MAX_BYTES
-from tests.support.device import get_problem
-from tests.support.factories import build_image, build_photo_with_metadata, create_id
+from tests.support.factories import create_id
+from tests.support.images import build_image, build_photo_with_metadata
+from tests.support.responses import get_problem
 
 
 def download_image(device, image_key):

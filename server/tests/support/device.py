@@ -1,6 +1,5 @@
-from concurrent.futures import ThreadPoolExecutor
-
-from tests.support.factories import build_image, create_id
+from tests.support.factories import create_id
+from tests.support.images import build_image
 
 
 class Device:
@@ -51,18 +50,3 @@ class Device:
         defaults = {"id": create_id(), "language": "de", "includeImage": True}
         body = defaults | {"productId": product["entityId"]} | fields
         return self.request("POST", "/contributions", json=body)
-
-
-def get_problem(response):
-    """Return the status and the code of a problem+json response."""
-    assert response.mimetype == "application/problem+json", response.status
-    return response.status_code, response.json["code"]
-
-
-def list_ids(records):
-    return [record["id"] for record in records]
-
-
-def map_in_parallel(function, arguments):
-    with ThreadPoolExecutor(max_workers=8) as executor:
-        return list(executor.map(function, arguments))

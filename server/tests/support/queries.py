@@ -1,3 +1,4 @@
+from collections.abc import Callable
 from contextlib import contextmanager
 
 from sqlalchemy import Engine, event
@@ -17,7 +18,7 @@ def observe_queries(callback):
         event.remove(Engine, "before_cursor_execute", listener)
 
 
-def record_queries(action):
+def record_queries(action: Callable[[], object]) -> list[str]:
     statements = []
     with observe_queries(statements.append):
         action()

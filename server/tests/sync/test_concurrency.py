@@ -1,6 +1,6 @@
 from concurrent.futures import ThreadPoolExecutor
 
-from tests.support.device import list_ids, map_in_parallel
+from tests.support.concurrency import map_in_parallel
 from tests.support.factories import (
     BARCODE,
     build_edit,
@@ -9,6 +9,7 @@ from tests.support.factories import (
     list_entity_ids,
 )
 from tests.support.queries import observe_queries
+from tests.support.responses import list_ids
 
 
 def test_concurrent_edits_of_different_fields_all_survive(device):

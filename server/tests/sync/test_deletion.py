@@ -1,7 +1,5 @@
 import pytest
 
-from tests.support.backends import find_tables_containing
-from tests.support.device import list_ids
 from tests.support.factories import (
     BARCODE,
     build_delete,
@@ -12,6 +10,8 @@ from tests.support.factories import (
     build_timestamp,
     list_entity_ids,
 )
+from tests.support.responses import list_ids
+from tests.support.tables import find_tables_containing
 
 
 @pytest.mark.parametrize("delete_time", [10, 11], ids=["tie", "newer"])

@@ -1,7 +1,6 @@
 import pytest
 
 from cartlight.services.sync.entities import ACCOUNT_LIMITS
-from tests.support.device import get_problem
 from tests.support.factories import (
     BARCODE,
     build_delete,
@@ -13,6 +12,7 @@ from tests.support.factories import (
     list_entity_ids,
 )
 from tests.support.queries import record_queries
+from tests.support.responses import get_problem
 
 
 @pytest.fixture

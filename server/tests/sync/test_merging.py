@@ -1,6 +1,5 @@
 import pytest
 
-from tests.support.device import list_ids
 from tests.support.factories import (
     BARCODE,
     OTHER_BARCODE,
@@ -12,6 +11,7 @@ from tests.support.factories import (
     create_id,
     list_entity_ids,
 )
+from tests.support.responses import list_ids
 
 
 @pytest.fixture

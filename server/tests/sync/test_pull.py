@@ -2,7 +2,6 @@ import re
 
 import pytest
 
-from tests.support.device import get_problem, list_ids
 from tests.support.factories import (
     build_delete,
     build_edit,
@@ -12,6 +11,7 @@ from tests.support.factories import (
     list_entity_ids,
 )
 from tests.support.queries import record_queries
+from tests.support.responses import get_problem, list_ids
 
 
 def test_pull_at_the_latest_cursor_is_empty(device):

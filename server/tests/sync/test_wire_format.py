@@ -1,6 +1,5 @@
 import pytest
 
-from tests.support.device import get_problem, list_ids
 from tests.support.factories import (
     BARCODE,
     build_delete,
@@ -11,6 +10,7 @@ from tests.support.factories import (
     create_id,
     list_entity_ids,
 )
+from tests.support.responses import get_problem, list_ids
 
 PRODUCT = build_product()
 INVALID_OPS = {
