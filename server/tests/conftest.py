@@ -8,14 +8,13 @@ from redis import Redis
 
 from cartlight import create_app
 from cartlight.extensions import db
-from cartlight.services import accounts
-from cartlight.services.auth import sessions
 from cartlight.services.auth.identity_tokens import get_jwks_client
 from tests.support import backends, identity_issuer
 from tests.support.device import Device
 from tests.support.environment import build_environment
 from tests.support.factories import EMAIL
 from tests.support.mailbox import run_smtp_server
+from tests.support.sign_in import sign_in
 
 
 def pytest_sessionstart():
@@ -130,10 +129,7 @@ def request_code(client, mailbox, run_queued_tasks):
 @pytest.fixture
 def create_device(app):
     def create_device(email=EMAIL):
-        with app.app_context():
-            tokens = sessions.create_session(accounts.get_or_create_user(email, None).id)
-            db.session.commit()
-        return Device(app, tokens.model_dump(mode="json"))
+        return Device(app, sign_in(app, email).model_dump(mode="json"))
 
     return create_device
 
