@@ -1,5 +1,7 @@
 """Gunicorn reads this file from its working directory. WEB_CONCURRENCY sets the process count."""
 
+import gc
+
 wsgi_app = "cartlight:create_app()"
 worker_class = "gevent"
 # Each connected device holds one connection for its WebSocket.
@@ -12,3 +14,10 @@ graceful_timeout = 10
 keepalive = 75
 # Instances on one host would compete for the control socket's default path.
 control_socket_disable = True
+
+
+def post_worker_init(worker: object) -> None:
+    # A page of records allocates thousands of objects. With the default threshold of the cyclic
+    # garbage collector, it would traverse them, and often every loaded module, during the request.
+    gc.freeze()
+    gc.set_threshold(20_000)

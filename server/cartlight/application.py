@@ -2,6 +2,7 @@
 
 from pathlib import Path
 
+import pydantic_core
 from flask import Flask
 from flask_cors import CORS
 from werkzeug.middleware.proxy_fix import ProxyFix
@@ -29,6 +30,9 @@ def create_app(settings: Settings | None = None) -> Flask:
         SQLALCHEMY_ENGINE_OPTIONS={
             "pool_pre_ping": True,
             "hide_parameters": True,
+            # Unlike the `json` module, these are fast and encode UUIDs and dates.
+            "json_serializer": pydantic_core.to_json,
+            "json_deserializer": pydantic_core.from_json,
             "connect_args": {"connect_timeout": 5},
         },
         RATELIMIT_STORAGE_URI=str(settings.redis_url),

@@ -27,7 +27,7 @@ def test_wrong_method_lists_the_allowed_ones(client):
 
 
 def test_unexpected_error_is_a_problem_without_its_details(device, monkeypatch):
-    monkeypatch.setattr(pull, "PAGE_SIZE", None)
+    monkeypatch.setattr(pull, "read_page", None)
 
     response = device.request("GET", "/sync/pull")
 

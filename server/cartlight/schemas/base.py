@@ -32,7 +32,8 @@ Timestamp = Annotated[
     AwareDatetime,
     # Near the limits of `datetime`, the conversion to UTC overflows.
     Field(ge=datetime(1000, 1, 1, tzinfo=UTC), le=datetime(9999, 1, 1, tzinfo=UTC)),
-    PlainSerializer(format_timestamp, when_used="json"),
+    # Also applies to the fields that a push stores: PostgreSQL parses no offset above 15:59.
+    PlainSerializer(format_timestamp),
 ]
 # PostgreSQL cannot store NUL. Matching a pattern also refuses lone surrogates.
 Text = Annotated[str, Field(pattern=r"^[^\x00]*$")]

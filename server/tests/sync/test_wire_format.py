@@ -90,8 +90,9 @@ def test_applied_result_holds_only_the_id_and_the_status(device):
     assert device.push_for_results(PRODUCT) == [{"id": PRODUCT["id"], "status": "applied"}]
 
 
-def test_timestamps_are_returned_in_utc(device):
-    device.push(build_product(createdAt="2025-03-01T00:30:00+01:00"))
+@pytest.mark.parametrize("timestamp", ["2025-03-01T00:30:00+01:00", "2025-03-01T22:30:00+23:00"])
+def test_timestamps_are_returned_in_utc(device, timestamp):
+    device.push(build_product(createdAt=timestamp))
 
     assert device.pull_only_product()["createdAt"] == "2025-02-28T23:30:00.000Z"
 

@@ -2,17 +2,24 @@
 
 from collections import defaultdict
 from collections.abc import Iterable, Mapping, Sequence, Set
+from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, any_, func, literal, select
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import Executable, bindparam, func, select
 
 from cartlight.extensions import db
+from cartlight.models.user import User
 from cartlight.schemas.records import Entity
 from cartlight.schemas.sync import DeleteOp, ProductUpsert, PurchaseUpsert, SyncOp, UpsertOp
 from cartlight.services.media import images
-from cartlight.services.sync.entities import ENTITIES, TOMBSTONES, compute_unique_key
+from cartlight.services.sync.conditions import match_owner_and_values
+from cartlight.services.sync.entities import (
+    ACCOUNT_LIMITS,
+    ENTITIES,
+    TOMBSTONES,
+    compute_unique_key,
+)
 from cartlight.services.sync.records import (
     DeletedRecord,
     LiveRecord,
@@ -24,7 +31,8 @@ from cartlight.services.sync.working_set import WorkingSet
 UniqueKeyClaims = dict[tuple[Entity, str | None], set[RecordKey]]
 
 
-def load_working_set(owner_id: UUID, ops: Sequence[SyncOp]) -> WorkingSet:
+def load_working_set(user: User, ops: Sequence[SyncOp]) -> WorkingSet:
+    owner_id = user.id
     upserts = [op for op in ops if not isinstance(op, DeleteOp)]
     claims = collect_unique_key_claims(upserts)
 
@@ -43,10 +51,14 @@ def load_working_set(owner_id: UUID, ops: Sequence[SyncOp]) -> WorkingSet:
     records |= load_dependents(owner_id, removable_keys)
 
     added_entities = {op.entity for op in upserts if (op.entity, op.entity_id) not in records}
+    # Every record took a revision, so most accounts are known to be under a limit without a count.
+    counted_entities = [
+        entity for entity in added_entities if user.revision + len(ops) > ACCOUNT_LIMITS[entity]
+    ]
     image_keys = [op.payload.image_key for op in upserts if isinstance(op, ProductUpsert)]
     return WorkingSet(
         records={**tombstones, **records},
-        live_counts={entity: count_records(owner_id, entity) for entity in added_entities},
+        live_counts={entity: count_records(owner_id, entity) for entity in counted_entities},
         deleted_image_keys=images.find_deleted_keys(owner_id, [key for key in image_keys if key]),
     )
 
@@ -117,38 +129,46 @@ def load_records(
     """Load the live records whose `column_name` equals or contains one of `values`."""
     if not values:
         return {}
-    table = ENTITIES[entity].table
-    statement = select(table).where(
-        table.c.owner_id == owner_id, match_any(table.c[column_name], values)
-    )
+    statement = build_record_query(entity, column_name)
+    rows = db.session.execute(statement, {"owner_id": owner_id, "values": values}).all()
+    field_names = ENTITIES[entity].field_names
     return {
-        RecordKey(entity, row["id"]): LiveRecord(
-            {name: row[name] for name in ENTITIES[entity].field_names},
-            row["field_timestamps"],
-            convert_to_milliseconds(row["updated_at"]),
+        RecordKey(entity, record_id): LiveRecord(
+            dict(zip(field_names, field_values, strict=True)),
+            field_timestamps,
+            convert_to_milliseconds(updated_at),
         )
-        for row in db.session.execute(statement).mappings()
+        for record_id, field_timestamps, updated_at, *field_values in rows
     }
 
 
-def match_any(column: ColumnElement[Any], values: Sequence[Any]) -> ColumnElement[bool]:
-    # One array parameter keeps the SQL text, and so the prepared statement, the same for any size.
-    if isinstance(column.type, ARRAY):
-        return column.bool_op("&&")(literal(values, column.type))
-    return column == any_(literal(values, ARRAY(column.type)))
+@cache
+def build_record_query(entity: Entity, column_name: str) -> Executable:
+    columns = ENTITIES[entity].table.c
+    field_columns = columns[ENTITIES[entity].field_names]
+    return select(columns.id, columns.field_timestamps, columns.updated_at, *field_columns).where(
+        match_owner_and_values(columns[column_name])
+    )
 
 
 def load_tombstones(owner_id: UUID, keys: Set[RecordKey]) -> dict[RecordKey, DeletedRecord]:
     """Load the tombstones of `keys`, and recursively those of the records they were merged into."""
-    owned = select(TOMBSTONES).where(TOMBSTONES.c.owner_id == owner_id)
-    chain = owned.where(match_any(TOMBSTONES.c.id, [key.id for key in keys])).cte(recursive=True)
-    chain = chain.union(owned.join(chain, TOMBSTONES.c.id == chain.c.merged_into_id))
+    parameters = {"owner_id": owner_id, "values": [key.id for key in keys]}
     return {
         RecordKey(row.entity, row.id): DeletedRecord(
             convert_to_milliseconds(row.updated_at), row.merged_into_id
         )
-        for row in db.session.execute(select(chain))
+        for row in db.session.execute(build_tombstone_query(), parameters)
     }
+
+
+@cache
+def build_tombstone_query() -> Executable:
+    chain = select(TOMBSTONES).where(match_owner_and_values(TOMBSTONES.c.id)).cte(recursive=True)
+    merge_targets = select(TOMBSTONES).where(
+        TOMBSTONES.c.owner_id == bindparam("owner_id"), TOMBSTONES.c.id == chain.c.merged_into_id
+    )
+    return select(chain.union(merge_targets))
 
 
 def count_records(owner_id: UUID, entity: Entity) -> int:

@@ -1,22 +1,18 @@
 from collections.abc import Sequence, Set
 from dataclasses import dataclass
-from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import Uuid, delete, func, insert, literal, select
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import func, select
 
 from cartlight.errors import AccountLimitReachedError, UnknownProductError
 from cartlight.extensions import db
-from cartlight.models.records import AppliedOp
 from cartlight.schemas.sync import InvalidOp, OpError, OpResult, SyncOp
 from cartlight.services import accounts
-from cartlight.services.sync.loading import load_working_set, match_any
+from cartlight.services.sync.applied_ops import load_applied_op_ids, save_applied_op_ids
+from cartlight.services.sync.loading import load_working_set
 from cartlight.services.sync.operations import apply_op, mark_addressed_records
 from cartlight.services.sync.records import convert_to_milliseconds
 from cartlight.services.sync.saving import save_changes
-
-APPLIED_OP_RETENTION = timedelta(days=365)
 
 
 @dataclass(frozen=True)
@@ -32,7 +28,7 @@ def apply_batch(user_id: UUID, received_ops: Sequence[SyncOp | InvalidOp]) -> Pu
     server_time = read_server_time()
     ops = [validate_profile_id(op, user_id) for op in received_ops]
     valid_ops = [op for op in ops if not isinstance(op, InvalidOp)]
-    working_set = load_working_set(user_id, valid_ops)
+    working_set = load_working_set(user, valid_ops)
     replayed_op_ids = load_applied_op_ids(user_id, [op.id for op in valid_ops])
     applied_op_ids = set(replayed_op_ids)
 
@@ -69,21 +65,3 @@ def validate_profile_id(op: SyncOp | InvalidOp, user_id: UUID) -> SyncOp | Inval
 
 def build_rejection(op_id: str, code: str, detail: str) -> OpResult:
     return OpResult(id=op_id, status="rejected", error=OpError(code=code, detail=detail))
-
-
-def load_applied_op_ids(owner_id: UUID, op_ids: Sequence[UUID]) -> set[UUID]:
-    columns = AppliedOp.__table__.c
-    statement = select(columns.id).where(
-        columns.owner_id == owner_id, match_any(columns.id, op_ids)
-    )
-    return set(db.session.scalars(statement))
-
-
-def save_applied_op_ids(owner_id: UUID, op_ids: Set[UUID]) -> None:
-    rows = select(literal(owner_id), func.unnest(literal(list(op_ids), ARRAY(Uuid))))
-    db.session.execute(insert(AppliedOp).from_select(["owner_id", "id"], rows))
-
-
-def prune_applied_ops() -> None:
-    cutoff = func.now() - APPLIED_OP_RETENTION
-    db.session.execute(delete(AppliedOp).where(AppliedOp.applied_at < cutoff))

@@ -30,6 +30,7 @@ class WorkingSet:
         live_counts: Mapping[Entity, int],
         deleted_image_keys: Set[UUID],
     ) -> None:
+        # `live_counts` may omit an entity whose limit this push cannot reach.
         self.live_counts = Counter(live_counts)
         self.deleted_image_keys = deleted_image_keys
         # The records that take a new revision, in the order of their first change.
