@@ -8,11 +8,11 @@ from flask_cors import CORS
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from cartlight.commands import delete_account
-from cartlight.config import REDIS_OPTIONS, Settings
+from cartlight.config import POSTGRES_OPTIONS, REDIS_OPTIONS, Settings
 from cartlight.extensions import db, limiter, mail, migrate, socketio
 from cartlight.routes import create_api
 from cartlight.routes.sockets import authenticate_socket
-from cartlight.services.live_updates import create_client_manager
+from cartlight.socket_manager import SocketManager
 from cartlight.tasks import create_celery_app
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
@@ -33,7 +33,7 @@ def create_app(settings: Settings | None = None) -> Flask:
             # Unlike the `json` module, these are fast and encode UUIDs and dates.
             "json_serializer": pydantic_core.to_json,
             "json_deserializer": pydantic_core.from_json,
-            "connect_args": {"connect_timeout": 5},
+            "connect_args": POSTGRES_OPTIONS,
         },
         RATELIMIT_STORAGE_URI=str(settings.redis_url),
         RATELIMIT_STORAGE_OPTIONS=REDIS_OPTIONS,
@@ -58,7 +58,7 @@ def create_app(settings: Settings | None = None) -> Flask:
         app,
         async_mode="gevent",
         transports=["websocket"],
-        client_manager=create_client_manager(settings.redis_url),
+        client_manager=SocketManager(settings.redis_url),
         # Phones send an Origin too. Sockets authenticate by token, never by cookie, so any is safe.
         cors_allowed_origins="*",
         max_http_buffer_size=DEFAULT_MAX_BODY_BYTES,

@@ -1,7 +1,7 @@
 """Configuration, read from the environment and validated at start-up."""
 
 from pathlib import Path
-from typing import Annotated, Self
+from typing import Annotated, Any, Self
 
 import jwt
 import limits
@@ -12,6 +12,8 @@ from sqlalchemy import URL, make_url
 
 VERSION = "1.0.0"
 
+# No statement is prepared: its generic plan would suit the average account, and scan a large one.
+POSTGRES_OPTIONS: dict[str, Any] = {"connect_timeout": 5, "prepare_threshold": None}
 # Short timeouts keep a push responsive while Redis does not answer.
 REDIS_OPTIONS = {"socket_connect_timeout": 2, "socket_timeout": 2}
 

@@ -29,10 +29,13 @@ def open_socket(server):
 
 @pytest.fixture
 def connect_device(open_socket, redis):
-    def connect_device(device):
-        socket = open_socket({"token": device.access_token})
+    # The first socket of a process starts its subscription, which notifies the connected ones.
+    open_socket(auth={})
+    wait_until(lambda: redis.pubsub_channels(CHANNEL))
+
+    def connect_device(device, **extra_auth):
+        socket = open_socket({"token": device.access_token, **extra_auth})
         assert socket.recv().startswith(sockets.CONNECT_PACKET)
-        wait_until(lambda: redis.pubsub_channels(CHANNEL))
         return socket
 
     return connect_device
@@ -57,6 +60,22 @@ def test_push_does_not_notify_another_user(connect_device, device, other_user_de
     sign_out(device)
 
     assert [socket.recv(), socket.recv()] == SIGN_OUT_PACKETS
+
+
+def test_socket_cannot_choose_the_room_of_another_user(connect_device, device, other_user_device):
+    other_user_id = other_user_device.user_id
+    socket = connect_device(device, userId=other_user_id, room=f"user:{other_user_id}")
+
+    other_user_device.push(build_product())
+    sign_out(device)
+
+    assert [socket.recv(), socket.recv()] == SIGN_OUT_PACKETS
+
+
+def test_connection_of_a_signed_out_device_is_refused(open_socket, device):
+    sign_out(device)
+
+    assert open_socket({"token": device.access_token}).recv() == INVALID_TOKEN_ERROR
 
 
 @pytest.mark.parametrize("auth", [{}, {"token": "invalid"}, {"token": 1}, {"token": "\ud800"}])
@@ -84,12 +103,24 @@ def test_account_deletion_disconnects_other_devices(connect_device, create_devic
     assert [socket.recv(), socket.recv()] == SIGN_OUT_PACKETS
 
 
+def test_change_during_a_redis_outage_is_announced_afterwards(
+    connect_device, device, redis, redis_proxy
+):
+    socket = connect_device(device)
+
+    with redis_proxy.simulate_outage():
+        wait_until(lambda: not redis.pubsub_channels(CHANNEL))
+        device.push(build_product())
+
+    assert socket.recv() == CHANGED_EVENT
+
+
 def test_events_resume_after_a_redis_outage(connect_device, device, redis, redis_proxy):
     socket = connect_device(device)
     with redis_proxy.simulate_outage():
         wait_until(lambda: not redis.pubsub_channels(CHANNEL))
-    wait_until(lambda: redis.pubsub_channels(CHANNEL))
+    socket.recv()  # The event that follows the new subscription.
 
-    device.push(build_product())
+    sign_out(device)
 
-    assert socket.recv() == CHANGED_EVENT
+    assert [socket.recv(), socket.recv()] == SIGN_OUT_PACKETS
