@@ -91,18 +91,22 @@ def test_accepted_contribution_becomes_sent(run_contribution):
     assert contribution["sentAt"] is not None
 
 
-def test_only_barcode_name_brand_and_an_image_without_exif_are_sent(
-    run_contribution, open_food_facts
-):
+def test_write_holds_only_the_barcode_name_and_brand(run_contribution, open_food_facts):
     run_contribution()
 
-    write, upload = list_writes(open_food_facts)
+    write, _ = list_writes(open_food_facts)
     assert write.form.to_dict() == COMMON_FIELDS | {
         "product_name_de": "Oat drink",
         "add_brands": "Nordhafer",
         "lang": "de",
         "cc": "world",
     }
+
+
+def test_upload_holds_only_an_image_without_exif(run_contribution, open_food_facts):
+    run_contribution()
+
+    _, upload = list_writes(open_food_facts)
     with upload:
         assert upload.form.to_dict() == COMMON_FIELDS | {"imagefield": "front_de"}
         assert dict(Image.open(BytesIO(upload.files["imgupload_front_de"].read())).getexif()) == {}
@@ -240,6 +244,15 @@ def test_product_of_another_user_is_unknown(other_user_device, product):
     other_user_device.push(build_profile_edit(other_user_device.user_id, contributeOptIn=True))
 
     assert get_problem(other_user_device.contribute_product(product)) == (404, "unknown_product")
+
+
+def test_image_of_another_user_is_not_sent(
+    device, other_user_device, product, run_contribution, open_food_facts
+):
+    device.push(build_edit(product, time=10, imageKey=other_user_device.upload_image()))
+
+    assert run_contribution()["status"] == "failed"
+    assert open_food_facts.log == []
 
 
 def test_contribution_of_another_user_is_not_found(other_user_device, run_contribution):

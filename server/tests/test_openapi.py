@@ -47,7 +47,7 @@ CHECKS = [
     response_schema_conformance,
 ]
 
-HOSTILE_JSON_VALUES = [
+EXTREME_JSON_VALUES = [
     r'"NUL \u0000 byte"',
     r'"lone \ud800 surrogate"',
     "1e999",
@@ -59,7 +59,7 @@ HOSTILE_JSON_VALUES = [
     f'"{"x" * 70_000}"',
     r'{"\ud800": "\u0000"}',
 ]
-PLACEHOLDER = "<hostile value>"
+PLACEHOLDER = "<extreme value>"
 
 PRODUCT = build_product(
     barcode=BARCODE,
@@ -100,7 +100,7 @@ VALID_BODIES = [
     ),
 ]
 
-seeded = settings(
+seeded_settings = settings(
     max_examples=40,
     derandomize=True,
     database=None,
@@ -139,7 +139,7 @@ def test_operation_requires_a_token(client, path, method):
 
 
 @pytest.mark.parametrize(("path", "method"), OPERATIONS)
-@seeded
+@seeded_settings
 @given(data=st.data())
 def test_generated_request_gets_a_documented_reply(app, device, path, method, data):
     operation = SCHEMA[path][method]
@@ -159,19 +159,19 @@ def test_valid_bodies_cover_every_json_operation():
 
 
 @pytest.mark.parametrize(("path", "valid_body"), VALID_BODIES)
-def test_hostile_value_at_any_position_gets_a_documented_reply(device, path, valid_body):
+def test_extreme_value_at_any_position_gets_a_documented_reply(device, path, valid_body):
     device.push(PRODUCT | {"id": create_id()})
     case = SCHEMA[path]["post"].Case()
 
     for template in replace_each_value(valid_body):
-        for hostile_value in HOSTILE_JSON_VALUES:
-            body = json.dumps(template).replace(json.dumps(PLACEHOLDER), hostile_value)
+        for extreme_value in EXTREME_JSON_VALUES:
+            body = json.dumps(template).replace(json.dumps(PLACEHOLDER), extreme_value)
             response = device.request("POST", path, data=body, content_type="application/json")
 
             case.validate_response(response, checks=CHECKS)
 
 
-@settings(seeded, max_examples=300)
+@settings(seeded_settings, max_examples=300)
 @given(changes=st.dictionaries(st.integers(0, 450), st.integers(0, 255), min_size=1, max_size=6))
 def test_corrupted_jpeg_gets_a_documented_reply(device, changes):
     content = bytearray(build_photo_with_metadata())

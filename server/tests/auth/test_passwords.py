@@ -20,14 +20,14 @@ def set_password(client, request_code):
     return set_password
 
 
-def log_in(client, password, email=EMAIL):
+def post_password(client, password, email=EMAIL):
     return client.post("/auth/email/login", json={"email": email, "password": password})
 
 
 def test_registered_password_signs_in(client, set_password):
     user_id = set_password(REGISTER_PATH, PASSWORD).json["userId"]
 
-    assert log_in(client, PASSWORD).json["userId"] == user_id
+    assert post_password(client, PASSWORD).json["userId"] == user_id
 
 
 def test_password_is_stored_as_an_argon2id_hash(set_password, database):
@@ -42,7 +42,7 @@ def test_password_is_not_set_without_a_valid_code(client, path):
     response = client.post(path, json={"email": EMAIL, "password": PASSWORD, "code": "123456"})
 
     assert get_problem(response) == (401, "invalid_code")
-    assert log_in(client, PASSWORD).status_code == 401
+    assert post_password(client, PASSWORD).status_code == 401
 
 
 @pytest.mark.parametrize(
@@ -55,23 +55,26 @@ def test_password_length_is_limited(set_password, length, expected_status):
 def test_password_matches_in_either_unicode_form(client, set_password):
     set_password(REGISTER_PATH, "Bergk\u00e4se 1")
 
-    assert log_in(client, "Bergka\u0308se 1").status_code == 200
+    assert post_password(client, "Bergka\u0308se 1").status_code == 200
 
 
 def test_wrong_password_is_refused(client, set_password):
     set_password(REGISTER_PATH, PASSWORD)
 
-    assert get_problem(log_in(client, NEW_PASSWORD)) == (401, "invalid_credentials")
+    assert get_problem(post_password(client, NEW_PASSWORD)) == (401, "invalid_credentials")
 
 
 def test_unknown_address_gets_the_same_reply_as_a_wrong_password(client, set_password):
     set_password(REGISTER_PATH, PASSWORD)
 
-    assert log_in(client, PASSWORD, "nobody@example.com").json == log_in(client, NEW_PASSWORD).json
+    assert (
+        post_password(client, PASSWORD, "nobody@example.com").json
+        == post_password(client, NEW_PASSWORD).json
+    )
 
 
 def test_account_without_a_password_refuses_any_password(client, device):
-    assert get_problem(log_in(client, PASSWORD)) == (401, "invalid_credentials")
+    assert get_problem(post_password(client, PASSWORD)) == (401, "invalid_credentials")
 
 
 def test_first_password_of_an_existing_account_keeps_its_sessions(set_password, device):
@@ -85,8 +88,8 @@ def test_reset_replaces_the_password(client, set_password):
 
     set_password(RESET_PATH, NEW_PASSWORD)
 
-    assert log_in(client, PASSWORD).status_code == 401
-    assert log_in(client, NEW_PASSWORD).status_code == 200
+    assert post_password(client, PASSWORD).status_code == 401
+    assert post_password(client, NEW_PASSWORD).status_code == 200
 
 
 @pytest.mark.parametrize("path", [REGISTER_PATH, RESET_PATH])

@@ -52,10 +52,16 @@ def get_received_form(httpserver, path):
 
 
 @for_each_provider
-def test_subject_identifies_the_account(client, provider):
+def test_same_subject_gets_the_same_account(client, provider):
     user_id = sign_in_with_provider(client, provider, sub="first").json["userId"]
 
     assert sign_in_with_provider(client, provider, sub="first").json["userId"] == user_id
+
+
+@for_each_provider
+def test_other_subject_gets_another_account(client, provider):
+    user_id = sign_in_with_provider(client, provider, sub="first").json["userId"]
+
     assert sign_in_with_provider(client, provider, sub="second").json["userId"] != user_id
 
 

@@ -60,11 +60,14 @@ def test_access_token_is_refused_as_a_refresh_token(client, device):
     assert get_problem(response) == (401, "invalid_refresh_token")
 
 
-def test_refresh_issues_a_working_access_token_and_a_new_refresh_token(client, device):
+def test_refresh_issues_a_working_access_token(client, device):
     new_tokens = refresh_tokens(client, device.refresh_token).json
 
     assert pull_with_token(client, new_tokens["accessToken"]).status_code == 200
-    assert new_tokens["refreshToken"] != device.refresh_token
+
+
+def test_refresh_issues_a_new_refresh_token(client, device):
+    assert get_successor(client, device.refresh_token) != device.refresh_token
 
 
 def test_refresh_can_be_repeated_after_lost_replies(client, device):
@@ -122,15 +125,20 @@ def test_refresh_token_is_stored_only_as_a_hash(device, database):
     assert device.refresh_token not in database.execute("SELECT * FROM refresh_tokens").fetchone()
 
 
-def test_sign_out_revokes_both_tokens(client, device):
-    client.post("/auth/logout", json={"refreshToken": device.refresh_token})
+def test_sign_out_revokes_the_refresh_token(client, device):
+    device.sign_out()
 
     assert refresh_tokens(client, device.refresh_token).status_code == 401
+
+
+def test_sign_out_revokes_the_access_token(client, device):
+    device.sign_out()
+
     assert get_problem(pull_with_token(client, device.access_token)) == (401, "invalid_token")
 
 
 def test_sign_out_keeps_other_devices_signed_in(client, device, create_device):
-    client.post("/auth/logout", json={"refreshToken": create_device().refresh_token})
+    create_device().sign_out()
 
     assert pull_with_token(client, device.access_token).status_code == 200
 

@@ -13,6 +13,7 @@ CHANNEL = f"cartlight-socketio{backends.REDIS_URL.path}"
 DISCONNECT_PACKET = "41"
 CHANGED_EVENT = '42["changed"]'
 INVALID_TOKEN_ERROR = '44{"message":"invalid_token"}'
+ACCOUNT_DELETED_ERROR = '44{"message":"account_deleted"}'
 SIGN_OUT_PACKETS = [CHANGED_EVENT, DISCONNECT_PACKET]
 
 
@@ -41,10 +42,6 @@ def connect_device(open_socket, redis):
     return connect_device
 
 
-def sign_out(device):
-    device.request("POST", "/auth/logout", json={"refreshToken": device.refresh_token})
-
-
 def test_push_notifies_every_device_of_the_user(connect_device, create_device, device):
     device_sockets = [connect_device(create_device()) for _ in range(2)]
 
@@ -57,7 +54,7 @@ def test_push_does_not_notify_another_user(connect_device, device, other_user_de
     socket = connect_device(device)
 
     other_user_device.push(build_product())
-    sign_out(device)
+    device.sign_out()
 
     assert [socket.recv(), socket.recv()] == SIGN_OUT_PACKETS
 
@@ -67,15 +64,21 @@ def test_socket_cannot_choose_the_room_of_another_user(connect_device, device, o
     socket = connect_device(device, userId=other_user_id, room=f"user:{other_user_id}")
 
     other_user_device.push(build_product())
-    sign_out(device)
+    device.sign_out()
 
     assert [socket.recv(), socket.recv()] == SIGN_OUT_PACKETS
 
 
 def test_connection_of_a_signed_out_device_is_refused(open_socket, device):
-    sign_out(device)
+    device.sign_out()
 
     assert open_socket({"token": device.access_token}).recv() == INVALID_TOKEN_ERROR
+
+
+def test_connection_of_a_deleted_user_reports_the_deletion(open_socket, device):
+    device.request("DELETE", "/account")
+
+    assert open_socket({"token": device.access_token}).recv() == ACCOUNT_DELETED_ERROR
 
 
 @pytest.mark.parametrize("auth", [{}, {"token": "invalid"}, {"token": 1}, {"token": "\ud800"}])
@@ -87,7 +90,7 @@ def test_sign_out_disconnects_only_that_device(connect_device, create_device, de
     other_device = create_device()
     socket, other_socket = connect_device(device), connect_device(other_device)
 
-    sign_out(device)
+    device.sign_out()
     other_device.push(build_product())
     other_device.push(build_product())
 
@@ -121,6 +124,6 @@ def test_events_resume_after_a_redis_outage(connect_device, device, redis, redis
         wait_until(lambda: not redis.pubsub_channels(CHANNEL))
     socket.recv()  # The event that follows the new subscription.
 
-    sign_out(device)
+    device.sign_out()
 
     assert [socket.recv(), socket.recv()] == SIGN_OUT_PACKETS

@@ -7,7 +7,7 @@ from PIL import ExifTags, Image
 
 from cartlight.services.media import images
 from cartlight.services.media.jpeg import MAX_BYTES
-from tests.support.factories import create_id
+from tests.support.factories import build_product, create_id
 from tests.support.images import build_image, build_photo_with_metadata
 from tests.support.responses import get_problem
 
@@ -22,12 +22,17 @@ def build_jpeg_with_declared_size(side):
     return bytes(content)
 
 
-def test_owner_downloads_an_upload_as_a_privately_cacheable_jpeg(device):
+def test_owner_downloads_an_upload_as_a_jpeg(device):
     response = device.get_image(device.upload_image())
 
     assert response.mimetype == "image/jpeg"
-    assert response.headers["Cache-Control"] == "private, max-age=31536000, immutable"
     assert Image.open(BytesIO(response.data)).size == (64, 48)
+
+
+def test_download_is_cacheable_only_on_the_device(device):
+    response = device.get_image(device.upload_image())
+
+    assert response.headers["Cache-Control"] == "private, max-age=31536000, immutable"
 
 
 def test_image_is_stored_upright(device):
@@ -113,6 +118,14 @@ def test_key_must_be_a_uuid(device):
 
 def test_image_of_another_user_is_not_found(device, other_user_device):
     assert get_problem(device.get_image(other_user_device.upload_image())) == (404, "not_found")
+
+
+def test_product_with_the_image_key_of_another_user_grants_no_access(device, other_user_device):
+    image_key = other_user_device.upload_image()
+
+    device.push(build_product(imageKey=image_key))
+
+    assert get_problem(device.get_image(image_key)) == (404, "not_found")
 
 
 def test_users_have_separate_images_under_one_key(device, other_user_device):

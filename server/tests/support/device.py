@@ -16,6 +16,9 @@ class Device:
         client = self.app.test_client()
         return client.open(path, method=method, headers=self.headers, buffered=True, **options)
 
+    def sign_out(self):
+        self.request("POST", "/auth/logout", json={"refreshToken": self.refresh_token})
+
     def push_for_results(self, *ops):
         response = self.request("POST", "/sync/push", json={"ops": ops})
         assert response.status_code == 200, response.text

@@ -73,6 +73,15 @@ def test_purchase_of_another_users_product_is_rejected(device):
     assert result["error"]["code"] == "unknown_product"
 
 
+def test_deleting_a_tag_keeps_another_users_product_with_its_id(device, other_user_device):
+    device.push(build_product(tagIds=list_entity_ids(TAG)))
+    before = device.pull()
+
+    other_user_device.push(build_delete(TAG, time=10))
+
+    assert device.pull() == before
+
+
 def test_barcode_of_another_user_causes_no_merge(device):
     device.push(build_product(barcode=BARCODE))
 

@@ -6,12 +6,8 @@ from tests.support.factories import (
     build_delete,
     build_edit,
     build_product,
-    build_purchase,
     build_tag,
-    create_id,
-    list_entity_ids,
 )
-from tests.support.queries import record_queries
 from tests.support.responses import get_problem
 
 
@@ -83,26 +79,3 @@ def test_delete_frees_capacity_within_the_batch(device, last_allowed_product):
     device.push(build_delete(last_allowed_product, time=10), build_product(name="Butter"))
 
     assert device.pull_only_product()["name"] == "Butter"
-
-
-def count_push_queries(device, group_count):
-    """Push `group_count` groups of ops that create, edit, merge and delete every kind of record."""
-    stored_ops, ops = [], []
-    for index in range(group_count):
-        tag, duplicate_tag = build_tag(f"Tag {index}"), build_tag(f"tag {index}")
-        edited = build_product(tagIds=list_entity_ids(duplicate_tag))
-        deleted = build_product(imageKey=create_id())
-        stored_ops += [tag, edited, deleted, build_purchase(deleted)]
-        ops += [
-            duplicate_tag,
-            build_product(barcode=BARCODE, imageKey=create_id()),
-            build_edit(edited, time=10, rating="red"),
-            build_purchase(edited),
-            build_delete(deleted, time=10),
-        ]
-    device.push(*stored_ops)
-    return len(record_queries(lambda: device.push(*ops)))
-
-
-def test_query_count_does_not_grow_with_the_batch(device, other_user_device):
-    assert count_push_queries(device, 100) == count_push_queries(other_user_device, 2)

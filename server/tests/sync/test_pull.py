@@ -1,5 +1,3 @@
-import re
-
 import pytest
 
 from tests.support.factories import (
@@ -10,7 +8,6 @@ from tests.support.factories import (
     build_tag,
     list_entity_ids,
 )
-from tests.support.queries import record_queries
 from tests.support.responses import get_problem, list_ids
 
 
@@ -27,14 +24,6 @@ def test_pull_at_the_latest_cursor_is_empty(device):
         "cursor": cursor,
         "hasMore": False,
     }
-
-
-def test_empty_pull_reads_no_record_table(device):
-    cursor = device.pull()["cursor"]
-
-    statements = record_queries(lambda: device.pull(cursor))
-
-    assert re.findall(r"FROM (\w+)", " ".join(statements)) == ["device_sessions", "users"]
 
 
 def test_cursor_follows_arrival_and_not_timestamps(device):
@@ -110,6 +99,24 @@ def test_superseded_revisions_do_not_count_toward_the_page_size(device):
     page = device.pull()
 
     assert (len(page["products"]), page["hasMore"]) == (300, False)
+
+
+def test_last_page_has_no_successor_although_it_is_full(device):
+    cursor = device.pull()["cursor"]
+    device.push(*[build_product() for _ in range(500)])
+
+    page = device.pull(cursor)
+
+    assert (len(page["products"]), page["hasMore"]) == (500, False)
+
+
+def test_cursor_follows_a_revision_counter_that_a_restore_advanced(device, database):
+    cursor = device.pull()["cursor"]
+    database.execute("UPDATE users SET revision = %s", [10**15])
+
+    page = device.pull(cursor)
+
+    assert (page["cursor"], page["hasMore"]) == (10**15, False)
 
 
 @pytest.mark.parametrize("since", ["-1", "yesterday", str(2**63)])

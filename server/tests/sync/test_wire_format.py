@@ -3,6 +3,7 @@ import pytest
 from tests.support.factories import (
     BARCODE,
     build_delete,
+    build_edit,
     build_product,
     build_profile_edit,
     build_purchase,
@@ -75,15 +76,37 @@ def test_every_product_field_survives_a_round_trip(device):
     assert device.pull_only_product() == build_expected_record(product, device)
 
 
-def test_tags_and_purchases_survive_a_round_trip(device):
+def test_every_tag_field_survives_a_round_trip(device):
     tag = build_tag()
+
+    device.push(tag)
+
+    assert device.pull()["tags"] == [build_expected_record(tag, device)]
+
+
+def test_every_purchase_field_survives_a_round_trip(device):
     purchase = build_purchase(PRODUCT, price="9999.90", date="2025-03-01", quantityLabel="500 g")
 
-    device.push(tag, PRODUCT, purchase)
+    device.push(PRODUCT, purchase)
 
-    page = device.pull()
-    assert page["tags"] == [build_expected_record(tag, device)]
-    assert page["purchases"] == [build_expected_record(purchase, device)]
+    assert device.pull()["purchases"] == [build_expected_record(purchase, device)]
+
+
+@pytest.mark.parametrize("text", ["null", "NULL", '{"a": [1]}', r"\u0000 \\", "\x01\u2028"])
+def test_text_that_resembles_json_is_stored_as_sent(device, text):
+    device.push(build_product(notes=text))
+
+    assert device.pull_only_product()["notes"] == text
+
+
+@pytest.mark.parametrize("amount", [1e308, 5e-324])
+def test_extreme_nutrient_survives_an_edit_of_another_field(device, amount):
+    product = build_product(nutrition={"fat100g": amount})
+    device.push(product)
+
+    device.push(build_edit(product, time=10, rating="red"))
+
+    assert device.pull_only_product()["nutrition"]["fat100g"] == amount
 
 
 def test_applied_result_holds_only_the_id_and_the_status(device):
