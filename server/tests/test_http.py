@@ -1,4 +1,5 @@
 from cartlight.services.sync import pull
+from tests.support.factories import create_id
 from tests.support.responses import get_problem
 
 
@@ -29,6 +30,14 @@ def test_unexpected_error_is_a_problem_without_its_details(device, monkeypatch):
 
     assert get_problem(response) == (500, "internal_server_error")
     assert "NoneType" not in response.text
+
+
+def test_pulled_page_is_not_cacheable(device):
+    assert device.request("GET", "/sync/pull").cache_control.no_store
+
+
+def test_reply_for_an_image_that_is_not_uploaded_yet_is_not_cacheable(device):
+    assert device.get_image(create_id()).cache_control.no_store
 
 
 def test_preflight_of_a_configured_origin_needs_no_token(client):

@@ -5,19 +5,14 @@ from flask_openapi3 import APIBlueprint
 from flask_openapi3.types import ResponseDict
 
 from cartlight.extensions import db
+from cartlight.routes.descriptions import COMMON_RESPONSES, RATE_LIMITED_RESPONSE, describe_problem
 from cartlight.routes.rate_limits import (
     limit_codes_per_address,
     limit_codes_per_ip,
     limit_sign_in_per_address,
     limit_sign_in_per_ip,
 )
-from cartlight.routes.responses import (
-    COMMON_RESPONSES,
-    RATE_LIMITED_RESPONSE,
-    build_empty_response,
-    build_json_response,
-    describe_problem,
-)
+from cartlight.routes.responses import build_empty_response, build_json_response
 from cartlight.schemas.auth import (
     AppleSignIn,
     CodeRequest,

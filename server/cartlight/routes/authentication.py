@@ -7,7 +7,7 @@ from flask_openapi3 import APIBlueprint
 
 from cartlight.errors import InvalidTokenError
 from cartlight.extensions import db
-from cartlight.routes.responses import COMMON_RESPONSES, describe_problem
+from cartlight.routes.descriptions import COMMON_RESPONSES, describe_problem
 from cartlight.services.auth import sessions
 
 

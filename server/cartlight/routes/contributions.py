@@ -5,8 +5,9 @@ from flask import Response
 
 from cartlight.extensions import db
 from cartlight.routes.authentication import create_authenticated_blueprint, get_current_user_id
+from cartlight.routes.descriptions import RATE_LIMITED_RESPONSE, describe_problem
 from cartlight.routes.rate_limits import limit_contributions_per_user
-from cartlight.routes.responses import RATE_LIMITED_RESPONSE, build_json_response, describe_problem
+from cartlight.routes.responses import build_json_response
 from cartlight.schemas.contributions import Contribution, ContributionPath, ContributionRequest
 from cartlight.services import contributions
 from cartlight.tasks.contributions import send_contribution

@@ -16,19 +16,13 @@ from werkzeug.exceptions import HTTPException, InternalServerError
 
 from cartlight.errors import DomainError, ServiceUnavailableError
 from cartlight.extensions import limiter
-from cartlight.routes.responses import PROBLEM_MIMETYPE
+from cartlight.routes.responses import build_problem_response
 from cartlight.schemas.base import describe_validation_error
-from cartlight.schemas.problem import Problem
 
 logger = logging.getLogger(__name__)
 
 DATABASE_ERRORS = (sqlalchemy.exc.OperationalError, sqlalchemy.exc.TimeoutError)
 REDIS_ERRORS = (redis.RedisError, kombu.exceptions.OperationalError)
-
-
-def build_problem_response(status: HTTPStatus, code: str, detail: str) -> Response:
-    problem = Problem(status=status, title=status.phrase, code=code, detail=detail)
-    return Response(problem.model_dump_json(), status, mimetype=PROBLEM_MIMETYPE)
 
 
 def build_validation_response(error: ValidationError) -> Response:

@@ -1,7 +1,8 @@
 from flask import Response
 from flask_openapi3 import APIBlueprint
 
-from cartlight.routes.responses import COMMON_RESPONSES, build_json_response
+from cartlight.routes.descriptions import COMMON_RESPONSES
+from cartlight.routes.responses import build_json_response
 from cartlight.schemas.health import Health
 
 blueprint = APIBlueprint("health", __name__, abp_responses=COMMON_RESPONSES)

@@ -4,7 +4,8 @@ from werkzeug.exceptions import RequestEntityTooLarge
 from cartlight.errors import ImageTooLargeError
 from cartlight.extensions import db
 from cartlight.routes.authentication import create_authenticated_blueprint, get_current_user_id
-from cartlight.routes.responses import build_empty_response, describe_problem
+from cartlight.routes.descriptions import describe_problem
+from cartlight.routes.responses import build_empty_response
 from cartlight.schemas.media import ImagePath, JpegBody
 from cartlight.services.media import images, jpeg
 

@@ -1,35 +1,25 @@
-"""Builders for responses and for their OpenAPI descriptions."""
-
 from http import HTTPStatus
-from typing import Any
 
 from flask import Response
-from flask_openapi3.types import ResponseDict
 from pydantic import BaseModel
+
+from cartlight.schemas.problem import Problem
 
 PROBLEM_MIMETYPE = "application/problem+json"
 
 
 def build_json_response(model: BaseModel, status: HTTPStatus = HTTPStatus.OK) -> Response:
-    return Response(model.model_dump_json(), status, mimetype="application/json")
+    # A phone's HTTP cache could otherwise repeat an outdated reply, and keep it after sign-out.
+    headers = {"Cache-Control": "no-store"}
+    return Response(model.model_dump_json(), status, headers, mimetype="application/json")
+
+
+def build_problem_response(status: HTTPStatus, code: str, detail: str) -> Response:
+    problem = Problem(status=status, title=status.phrase, code=code, detail=detail)
+    response = build_json_response(problem, status)
+    response.mimetype = PROBLEM_MIMETYPE
+    return response
 
 
 def build_empty_response() -> Response:
     return Response(status=HTTPStatus.NO_CONTENT)
-
-
-def describe_problem(*codes: str) -> dict[str, Any]:
-    return {
-        "description": ", ".join(f"`{code}`" for code in codes),
-        "content": {PROBLEM_MIMETYPE: {"schema": {"$ref": "#/components/schemas/Problem"}}},
-    }
-
-
-COMMON_RESPONSES: ResponseDict = {
-    413: describe_problem("request_entity_too_large"),
-    422: describe_problem("validation_failed"),
-    503: describe_problem("service_unavailable"),
-}
-RATE_LIMITED_RESPONSE = describe_problem("rate_limited") | {
-    "headers": {"Retry-After": {"description": "Seconds to wait", "schema": {"type": "integer"}}}
-}
