@@ -25,7 +25,7 @@ export function getFailureReason({ status, code }: ApiError): SyncErrorReason {
   return getRefusalReason(code);
 }
 
-export function isTransportReason(reason: SyncErrorReason): boolean {
+function isTransportReason(reason: SyncErrorReason): boolean {
   return reason === 'network' || reason === 'serverUnavailable';
 }
 

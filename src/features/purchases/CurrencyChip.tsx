@@ -1,15 +1,13 @@
 import { type ReactNode, useState } from 'react';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Chip } from '../../components';
 import { CurrencySheet } from './CurrencySheet';
 
-interface CurrencyChipProps {
-  value: string;
-  onChange(currency: string): void;
-}
-
-export function CurrencyChip({ value, onChange }: CurrencyChipProps): ReactNode {
+/** Edits `currency` of the surrounding <FormProvider>. */
+export function CurrencyChip(): ReactNode {
+  const { value, onChange } = useController<{ currency: string }>({ name: 'currency' }).field;
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 

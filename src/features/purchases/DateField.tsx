@@ -1,4 +1,5 @@
 import { type ReactNode, useState } from 'react';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
@@ -9,12 +10,9 @@ import { useServices } from '../../runtime';
 import { useTheme } from '../../theme';
 import { getToday } from './calendarDate';
 
-interface DateFieldProps {
-  value: string;
-  onChange(date: string): void;
-}
-
-export function DateField({ value, onChange }: DateFieldProps): ReactNode {
+/** Edits `date` of the surrounding <FormProvider>. */
+export function DateField(): ReactNode {
+  const { value, onChange } = useController<{ date: string }>({ name: 'date' }).field;
   const { t } = useTranslation();
   const language = useLanguage();
   const { isDark } = useTheme();

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { type Control, Controller, useWatch } from 'react-hook-form';
+import { FormProvider, useFormContext, type UseFormReturn, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Text } from '../../components';
@@ -12,73 +12,50 @@ import type { RecentStore } from './recentStores';
 import { StoreField } from './StoreField';
 import { usePurchaseFormat } from './usePurchaseFormat';
 
-type PurchaseFormControl = Control<PurchaseFormValues, unknown, PurchaseFormOutput>;
-
 interface PurchaseFieldsProps {
-  control: PurchaseFormControl;
+  form: UseFormReturn<PurchaseFormValues, unknown, PurchaseFormOutput>;
   recentStores: RecentStore[];
   shouldFocusPrice: boolean;
 }
 
 export function PurchaseFields({
-  control,
+  form,
   recentStores,
   shouldFocusPrice,
 }: PurchaseFieldsProps): ReactNode {
   const { t } = useTranslation();
 
   return (
-    <>
+    <FormProvider {...form}>
       <FormTextField
-        control={control}
+        control={form.control}
         name="price"
         label={t('purchases.price')}
         placeholder={t('purchases.pricePlaceholder')}
         variant="amount"
         inputMode="decimal"
         autoFocus={shouldFocusPrice}
-        trailing={
-          <Controller
-            control={control}
-            name="currency"
-            render={({ field }) => <CurrencyChip value={field.value} onChange={field.onChange} />}
-          />
-        }
+        trailing={<CurrencyChip />}
       />
-      <Controller
-        control={control}
-        name="store"
-        render={({ field, fieldState }) => (
-          <StoreField
-            ref={field.ref}
-            value={field.value}
-            onChange={field.onChange}
-            error={fieldState.error?.message}
-            recentStores={recentStores}
-          />
-        )}
-      />
-      <Controller
-        control={control}
-        name="date"
-        render={({ field }) => <DateField value={field.value} onChange={field.onChange} />}
-      />
+      <StoreField recentStores={recentStores} />
+      <DateField />
       <FormTextField
-        control={control}
+        control={form.control}
         name="quantityLabel"
         label={t('purchases.quantity')}
         placeholder={t('purchases.quantityPlaceholder')}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="done"
-        trailing={<UnitPricePreview control={control} />}
+        trailing={<UnitPricePreview />}
       />
-    </>
+    </FormProvider>
   );
 }
 
-function UnitPricePreview({ control }: { control: PurchaseFormControl }): ReactNode {
+function UnitPricePreview(): ReactNode {
   const { formatUnitPrice } = usePurchaseFormat();
+  const { control } = useFormContext<PurchaseFormValues>();
   const [priceText, currency, quantityLabel] = useWatch({
     control,
     name: ['price', 'currency', 'quantityLabel'],

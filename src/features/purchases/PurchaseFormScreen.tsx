@@ -54,7 +54,7 @@ function PurchaseForm({ product, purchases, original }: PurchaseFormProps): Reac
   const recentStores = useRecentStores();
   const profileCurrency = useCollection((state) => state.profile.currency);
 
-  const { control, formState, handleSubmit } = useForm({
+  const form = useForm({
     resolver: zodResolver(buildPurchaseSchema(t)),
     defaultValues: original
       ? toFormValues(original, language)
@@ -66,7 +66,7 @@ function PurchaseForm({ product, purchases, original }: PurchaseFormProps): Reac
           quantityLabel: getDefaultQuantityLabel(product, purchases),
         },
   });
-  const markSaved = useUnsavedChangesGuard(formState.isDirty);
+  const markSaved = useUnsavedChangesGuard(form.formState.isDirty);
 
   function closeForm(): void {
     markSaved();
@@ -117,10 +117,10 @@ function PurchaseForm({ product, purchases, original }: PurchaseFormProps): Reac
           }
         />
       }
-      footer={<Button label={t('common.save')} onPress={handleSubmit(savePurchase)} />}
+      footer={<Button label={t('common.save')} onPress={form.handleSubmit(savePurchase)} />}
     >
       <ProductSummary product={product} />
-      <PurchaseFields control={control} recentStores={recentStores} shouldFocusPrice={!original} />
+      <PurchaseFields form={form} recentStores={recentStores} shouldFocusPrice={!original} />
     </Screen>
   );
 }

@@ -1,32 +1,26 @@
 import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Chip, TextField, type TextFieldProps } from '../../components';
+import { Chip, TextField } from '../../components';
 import { toNameKey } from '../../lib/text';
 import { spacing } from '../../theme';
 import { type RecentStore, suggestStores } from './recentStores';
 
 const MAX_SUGGESTION_COUNT = 6;
 
-interface StoreFieldProps extends Pick<TextFieldProps, 'error' | 'ref'> {
-  value: string;
-  onChange(store: string): void;
-  recentStores: RecentStore[];
-}
-
-export function StoreField({
-  value,
-  onChange,
-  recentStores,
-  ...props
-}: StoreFieldProps): ReactNode {
+/** Edits `store` of the surrounding <FormProvider>. */
+export function StoreField({ recentStores }: { recentStores: RecentStore[] }): ReactNode {
   const { t } = useTranslation();
+  const { field, fieldState } = useController<{ store: string }>({ name: 'store' });
+  const { ref, value, onChange } = field;
   const suggestions = suggestStores(recentStores, value).slice(0, MAX_SUGGESTION_COUNT);
 
   return (
     <View style={styles.field}>
       <TextField
+        ref={ref}
         label={t('purchases.store')}
         placeholder={t('purchases.storePlaceholder')}
         value={value}
@@ -34,7 +28,7 @@ export function StoreField({
         autoCapitalize="words"
         autoCorrect={false}
         enterKeyHint="done"
-        {...props}
+        error={fieldState.error?.message}
       />
       {suggestions.length > 0 && (
         <View style={styles.suggestions}>

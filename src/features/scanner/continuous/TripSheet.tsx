@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -28,7 +28,7 @@ export function TripSheet({ trip, onChange, onClose }: TripSheetProps): ReactNod
   const { t } = useTranslation();
   const recentStores = useRecentStores();
   const profileCurrency = useCollection((state) => state.profile.currency);
-  const { control, handleSubmit } = useForm({
+  const form = useForm({
     resolver: zodResolver(buildPurchaseSchema(t).pick({ store: true, date: true, currency: true })),
     defaultValues: trip ?? {
       store: getDefaultStore(recentStores, getToday()),
@@ -47,32 +47,14 @@ export function TripSheet({ trip, onChange, onClose }: TripSheetProps): ReactNod
       <Text variant="bodySmall" color="textMuted">
         {t('scanner.trip.message')}
       </Text>
-      <Controller
-        control={control}
-        name="store"
-        render={({ field, fieldState }) => (
-          <StoreField
-            ref={field.ref}
-            value={field.value}
-            onChange={field.onChange}
-            error={fieldState.error?.message}
-            recentStores={recentStores}
-          />
-        )}
-      />
-      <Controller
-        control={control}
-        name="date"
-        render={({ field }) => <DateField value={field.value} onChange={field.onChange} />}
-      />
-      <Field label={t('purchases.currency')} style={styles.currencyField}>
-        <Controller
-          control={control}
-          name="currency"
-          render={({ field }) => <CurrencyChip value={field.value} onChange={field.onChange} />}
-        />
-      </Field>
-      <Button label={t('scanner.trip.confirm')} onPress={handleSubmit(confirmTrip)} />
+      <FormProvider {...form}>
+        <StoreField recentStores={recentStores} />
+        <DateField />
+        <Field label={t('purchases.currency')} style={styles.currencyField}>
+          <CurrencyChip />
+        </Field>
+      </FormProvider>
+      <Button label={t('scanner.trip.confirm')} onPress={form.handleSubmit(confirmTrip)} />
     </Sheet>
   );
 }
