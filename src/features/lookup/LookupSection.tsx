@@ -13,10 +13,11 @@ import {
 import { type Product, useCollectionActions } from '../../runtime';
 import { useAppNavigation } from '../routes';
 import { useSave } from '../shared/useSave';
+import { hasBarcode, type ProductWithBarcode } from './lookupCandidates';
 import { DISMISSED_LOOKUP_FIELDS } from './lookupChanges';
 import type { NotFoundCause } from './lookupClient';
 import { LookupCredit } from './LookupCredit';
-import { hasBarcode, type ProductWithBarcode, useProductLookup } from './useLookup';
+import { useProductLookup } from './useLookup';
 
 /** Credits and removes a saved product's looked-up data, or offers to look it up again. */
 export function LookupSection({ product }: { product: Product }): ReactNode {

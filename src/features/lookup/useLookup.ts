@@ -1,10 +1,11 @@
 import { memoize } from 'es-toolkit';
 
 import { useLanguage } from '../../i18n/LanguageProvider';
-import { type Product, selectProduct, useAccount, useIsOnline, useServices } from '../../runtime';
+import { selectProduct, useAccount, useIsOnline, useServices } from '../../runtime';
 import type { AppConfig } from '../../services/config';
 import { systemClock } from '../../store/clock';
 import { findUpcE } from './findUpcE';
+import type { ProductWithBarcode } from './lookupCandidates';
 import { getLookupChanges } from './lookupChanges';
 import {
   createLookupClient,
@@ -13,14 +14,8 @@ import {
   type LookupResult,
 } from './lookupClient';
 
-export type ProductWithBarcode = Product & { barcode: string };
-
 // All callers share one client, because it counts the reads of the whole app.
 const getLookupClient = memoize((config: AppConfig) => createLookupClient(config, systemClock));
-
-export function hasBarcode(product: Product): product is ProductWithBarcode {
-  return product.barcode !== null;
-}
 
 export function useBarcodeLookup(
   priority: LookupPriority,

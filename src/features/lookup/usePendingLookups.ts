@@ -1,15 +1,10 @@
 import { delay, noop, sample } from 'es-toolkit';
 import { useEffect, useEffectEvent } from 'react';
 
-import {
-  type CollectionState,
-  useAccount,
-  useCollection,
-  useIsForeground,
-  useIsOnline,
-} from '../../runtime';
+import { useAccount, useCollection, useIsForeground, useIsOnline } from '../../runtime';
+import { listPendingProducts } from './lookupCandidates';
 import { isAnswered } from './lookupChanges';
-import { hasBarcode, type ProductWithBarcode, useProductLookup } from './useLookup';
+import { useProductLookup } from './useLookup';
 
 const RETRY_DELAY_MS = 30_000;
 
@@ -46,10 +41,4 @@ export function usePendingLookups(): void {
     void runLookups(abortController.signal);
     return () => abortController.abort();
   }, [isEnabled]);
-}
-
-function listPendingProducts({ products }: CollectionState): ProductWithBarcode[] {
-  return [...products.values()]
-    .filter((product) => product.lookupStatus === 'pending')
-    .filter(hasBarcode);
 }

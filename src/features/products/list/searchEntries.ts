@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { maxBy, uniq } from 'es-toolkit';
 
 import { parseBarcode } from '../../scanner/parseBarcode';
 import type { ListEntry } from './listEntry';
@@ -37,11 +37,13 @@ function buildTextMatcher(text: string): Matcher {
 function buildNumberMatcher(digitGroups: string[]): Matcher {
   const digits = digitGroups.join('');
   const storedCodes = listStoredCodes(digits);
+  const groupMatchers = digitGroups.map(buildTextMatcher);
+  // This one test rules out nearly every entry, at a fraction of the cost of the loop.
+  const hasLongestGroup = buildTextMatcher(maxBy(digitGroups, ({ length }) => length) ?? '');
   return (entry) => {
     const barcode = entry.product.barcode ?? '';
     if (barcode.includes(digits) || storedCodes.includes(barcode)) return true;
-    const searchText = entry.searchText ?? indexEntry(entry);
-    return digitGroups.every((group) => searchText.includes(group));
+    return hasLongestGroup(entry) && groupMatchers.every((hasGroup) => hasGroup(entry));
   };
 }
 

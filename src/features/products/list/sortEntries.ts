@@ -33,15 +33,14 @@ export function mergeEntries(
   sortOrder: SortOrder,
 ): ListEntry[] {
   const compareEntries = COMPARATORS[sortOrder];
-  const mergedEntries: ListEntry[] = [];
+  const segments: ListEntry[][] = [];
   let copiedCount = 0;
   for (const newEntry of sortEntries(newEntries, sortOrder)) {
     const index = findPartitionIndex(sortedEntries, (entry) => compareEntries(entry, newEntry) < 0);
-    sortedEntries.slice(copiedCount, index).forEach((entry) => mergedEntries.push(entry));
-    mergedEntries.push(newEntry);
+    segments.push(sortedEntries.slice(copiedCount, index), [newEntry]);
     copiedCount = index;
   }
-  return mergedEntries.concat(sortedEntries.slice(copiedCount));
+  return segments.flat().concat(sortedEntries.slice(copiedCount));
 }
 
 /** Binary search for the first index at which `isBefore` is false. */
