@@ -26,11 +26,7 @@ export interface ManagedProcess {
   stop(): Promise<void>;
 }
 
-export function startProcess(
-  command: string,
-  args: string[],
-  options: ProcessOptions,
-): ManagedProcess {
+function startProcess(command: string, args: string[], options: ProcessOptions): ManagedProcess {
   const child = spawn(command, args, {
     cwd: PROJECT_DIRECTORY,
     env: { ...process.env, ...options.environment },
