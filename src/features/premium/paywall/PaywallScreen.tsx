@@ -34,9 +34,9 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
   const { t } = useTranslation();
   const showToast = useToast();
   const isPremium = useIsPremium();
-  // The plans and their terms must be in view together with the Subscribe button.
-  const arePlansFirst = useIsShortLayout();
   const { status, plans, reloadPlans } = usePlans();
+  // The plans and their terms must be in view together with the Subscribe button.
+  const arePlansFirst = useIsShortLayout() && status !== 'unavailable';
   const { notice, activeRequest, purchasePlan, restorePurchases } = useCheckout();
   const [preferredPlanId, setPreferredPlanId] = useState<PlanId>('yearly');
   const plan = plans.find(({ id }) => id === preferredPlanId) ?? plans[0];

@@ -19,12 +19,14 @@ import { DetailFooter } from './DetailFooter';
 import { DetailHeader } from './DetailHeader';
 import { ProductOverview } from './ProductOverview';
 
-// Past this offset the product's name has left the view, also below the rating banner.
-const NAME_SCROLL_OFFSET = 160;
+// The scroll offsets at which the product's name has left the view.
+const NAME_OFFSET = 70;
+const NAME_OFFSET_BELOW_BANNER = 165;
 
 export function ProductDetailScreen({ route }: ScreenProps<'ProductDetail'>): ReactNode {
   const { productId, isScanResult } = route.params;
   const product = useProduct(productId);
+  const nameOffset = isScanResult ? NAME_OFFSET_BELOW_BANNER : NAME_OFFSET;
   const [isNameScrolledAway, setIsNameScrolledAway] = useState(false);
   // After a scan, the first frame holds only the answer, whose cost does not grow with the data.
   const areSectionsRendered = useDeferredValue(true, !isScanResult);
@@ -33,7 +35,7 @@ export function ProductDetailScreen({ route }: ScreenProps<'ProductDetail'>): Re
   return (
     <Screen
       header={<DetailHeader product={product} hasTitle={isNameScrolledAway} />}
-      onScroll={(offset) => setIsNameScrolledAway(offset > NAME_SCROLL_OFFSET)}
+      onScroll={(offset) => setIsNameScrolledAway(offset > nameOffset)}
       footer={<DetailFooter productId={product.id} />}
     >
       {isScanResult && <RatingBanner product={product} />}
