@@ -33,6 +33,7 @@ export function buildSampleProduct(
     ingredientsText: sample.ingredients.en.replaceAll('_', ''),
     isOrganic: sample.isOrganic,
     lookupStatus: 'found',
+    lookupBrand: sample.brand,
     offFetchedAt: new Date().toISOString(),
     ...overrides,
   });

@@ -68,7 +68,8 @@ PRODUCT = build_product(
     offFetchedAt=build_timestamp(0),
     nutrition={"fat100g": 1},
     **dict.fromkeys(
-        ["brand", "notes", "imageUrlRemote", "ingredientsText", "packageQuantity"], "a"
+        ["brand", "notes", "imageUrlRemote", "ingredientsText", "lookupBrand", "packageQuantity"],
+        "a",
     ),
 )
 CODE_SIGN_IN = {"email": EMAIL, "code": "123456", "currency": "EUR"}

@@ -62,6 +62,7 @@ export const EMPTY_PRODUCT_FIELDS: Omit<EditableFields<Product>, 'name' | 'ratin
   notes: null,
   tagIds: [],
   lookupStatus: null,
+  lookupBrand: null,
   offFetchedAt: null,
   nutrition: null,
   nutritionBasis: null,

@@ -71,6 +71,7 @@ class ProductRow(RecordRow):
     nutrition_basis: Mapped[str | None]
     ingredients_text: Mapped[str | None]
     is_organic: Mapped[bool | None]
+    lookup_brand: Mapped[str | None]
     package_quantity: Mapped[str | None]
     created_at: Mapped[datetime.datetime]
 

@@ -59,6 +59,9 @@ class ProductFields(ApiModel):
     nutrition_basis: Literal["100g", "100ml", "prepared100g", "prepared100ml"] | None = None
     ingredients_text: Text | None = Field(None, max_length=10_000)
     is_organic: bool | None = None
+    lookup_brand: Text | None = Field(
+        None, max_length=80, description="The brand that the lookup returned."
+    )
     package_quantity: Text | None = Field(None, max_length=40)
     created_at: Timestamp
 

@@ -128,6 +128,7 @@ def upgrade() -> None:
         sa.Column("nutrition_basis", sa.Text(), nullable=True),
         sa.Column("ingredients_text", sa.Text(), nullable=True),
         sa.Column("is_organic", sa.Boolean(), nullable=True),
+        sa.Column("lookup_brand", sa.Text(), nullable=True),
         sa.Column("package_quantity", sa.Text(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("field_timestamps", postgresql.JSONB(astext_type=sa.Text()), nullable=False),

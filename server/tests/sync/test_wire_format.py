@@ -68,6 +68,7 @@ def test_every_product_field_survives_a_round_trip(device):
         nutritionBasis="100ml",
         ingredientsText="Water, oats",
         isOrganic=False,
+        lookupBrand="Nordhafer",
         packageQuantity="1 l",
     )
 

@@ -14,7 +14,7 @@ import { type Product, useCollectionActions } from '../../runtime';
 import { useAppNavigation } from '../routes';
 import { useSave } from '../shared/useSave';
 import { hasBarcode, type ProductWithBarcode } from './lookupCandidates';
-import { DISMISSED_LOOKUP_FIELDS } from './lookupChanges';
+import { getDismissalChanges } from './lookupChanges';
 import type { NotFoundCause } from './lookupClient';
 import { LookupCredit } from './LookupCredit';
 import { useProductLookup } from './useLookup';
@@ -29,7 +29,7 @@ export function LookupSection({ product }: { product: Product }): ReactNode {
     <View>
       <ListGroup title={t('lookup.sectionTitle')}>
         {status === 'found' ? (
-          <RemoveDataRow productId={product.id} />
+          <RemoveDataRow product={product} />
         ) : (
           <RetryLookupRow product={product} statusText={t(`lookup.savedStatus.${status}`)} />
         )}
@@ -39,21 +39,20 @@ export function LookupSection({ product }: { product: Product }): ReactNode {
   );
 }
 
-function RemoveDataRow({ productId }: { productId: string }): ReactNode {
+function RemoveDataRow({ product }: { product: Product }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const actions = useCollectionActions();
   const save = useSave();
   const showToast = useToast();
 
-  // The name and the brand stay, because a saved product does not record who entered them.
   async function removeData(): Promise<void> {
-    if (!(await save(actions.updateProduct(productId, DISMISSED_LOOKUP_FIELDS)))) return;
+    if (!(await save(actions.updateProduct(product.id, getDismissalChanges(product))))) return;
     showToast({
       message: t('lookup.removed'),
       action: {
         label: t('lookup.edit'),
-        onPress: () => navigation.navigate('EditProduct', { productId }),
+        onPress: () => navigation.navigate('EditProduct', { productId: product.id }),
       },
     });
   }
