@@ -107,6 +107,36 @@ it('lists two merged tags once', () => {
   expect(selectTags(state, [kids.id, snacks.id])).toEqual([snacks]);
 });
 
+it('lowers the count of a tag that a product loses', () => {
+  const state = replaceRecord(collection, 'product', product, { ...product, tagIds: [kids.id] });
+
+  expect(Object.fromEntries(state.productCountsByTagId)).toEqual({ [kids.id]: 1, [snacks.id]: 0 });
+});
+
+it('does not count a deleted product', () => {
+  const state = replaceRecord(collection, 'product', product, TOMBSTONE);
+
+  expect(state.productCountsByTagId.get(kids.id)).toBe(0);
+});
+
+it('counts a product once when its two tags are merged', () => {
+  const state = replaceRecord(collection, 'tag', kids, { ...TOMBSTONE, mergedIntoId: snacks.id });
+
+  expect(Object.fromEntries(state.productCountsByTagId)).toEqual({ [snacks.id]: 1 });
+});
+
+it('removes a product from the pending lookups once it has an answer', () => {
+  const pendingProduct = buildProduct({ lookupStatus: 'pending' });
+  const stateBefore = buildCollection({ products: [pendingProduct] });
+
+  const state = replaceRecord(stateBefore, 'product', pendingProduct, {
+    ...pendingProduct,
+    lookupStatus: 'found',
+  });
+
+  expect([stateBefore.pendingLookupIds.size, state.pendingLookupIds.size]).toEqual([1, 0]);
+});
+
 describe('a merged product', () => {
   const state = replaceRecord(collection, 'product', product, {
     ...TOMBSTONE,

@@ -6,9 +6,9 @@ import {
   type Tag,
   type Tombstone,
 } from '../db/records';
-import { toGtin14 } from '../lib/gtin';
 import { resolveId, selectProduct } from './collectionSelectors';
 import type { CollectionState } from './collectionState';
+import { applyToBarcodeIndex, applyToPendingLookupIds, applyToTagCounts } from './productIndexes';
 
 export interface RecordChanges {
   /** The new value of each record that changed. */
@@ -30,9 +30,14 @@ export function applyRecordChanges(
     tags: applyToLiveRecords(state.tags, records.tag),
     profile: isLive(profile) ? profile : state.profile,
     productIdsByGtin14: applyToBarcodeIndex(state, records.product),
+    pendingLookupIds: applyToPendingLookupIds(state, records.product),
     mergedIntoIds: applyToMergedIds(state.mergedIntoIds, records),
   };
-  return { ...nextState, ...regroupPurchases(state, nextState, changes) };
+  return {
+    ...nextState,
+    ...regroupPurchases(state, nextState, changes),
+    productCountsByTagId: applyToTagCounts(state, nextState, records.product),
+  };
 }
 
 function applyToLiveRecords<T extends Product | Tag>(
@@ -46,29 +51,6 @@ function applyToLiveRecords<T extends Product | Tag>(
     else result.delete(id);
   });
   return result;
-}
-
-function applyToBarcodeIndex(
-  state: CollectionState,
-  changedProducts: RecordTables['product'],
-): CollectionState['productIdsByGtin14'] {
-  let index: Map<string, readonly string[]> | undefined;
-  changedProducts.forEach((product, productId) => {
-    const oldBarcode = state.products.get(productId)?.barcode ?? null;
-    const newBarcode = isLive(product) ? product.barcode : null;
-    if (oldBarcode === newBarcode) return;
-
-    index ??= new Map(state.productIdsByGtin14);
-    if (oldBarcode) {
-      const gtin14 = toGtin14(oldBarcode);
-      index.set(gtin14, index.get(gtin14)?.filter((id) => id !== productId) ?? []);
-    }
-    if (newBarcode) {
-      const gtin14 = toGtin14(newBarcode);
-      index.set(gtin14, index.get(gtin14)?.concat(productId) ?? [productId]);
-    }
-  });
-  return index ?? state.productIdsByGtin14;
 }
 
 function applyToMergedIds(

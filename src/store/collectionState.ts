@@ -9,6 +9,10 @@ export interface CollectionState {
   profile: Profile;
   /** Two products share a barcode only until the server has merged them. */
   productIdsByGtin14: ReadonlyMap<string, readonly string[]>;
+  /** A product that has both a tag and its merged duplicate counts once. */
+  productCountsByTagId: ReadonlyMap<string, number>;
+  /** The products that were saved before their lookup had an answer. */
+  pendingLookupIds: ReadonlySet<string>;
   /** The replacement of each product and tag that the server merged into a duplicate. */
   mergedIntoIds: ReadonlyMap<string, string>;
   /** Purchases whose product is deleted or has not arrived yet. No screen shows them. */
@@ -31,6 +35,8 @@ export function createEmptyCollection(userId: string, currency: string): Collect
       updatedAt: epoch,
     },
     productIdsByGtin14: new Map(),
+    productCountsByTagId: new Map(),
+    pendingLookupIds: new Set(),
     mergedIntoIds: new Map(),
     orphanedPurchases: [],
   };

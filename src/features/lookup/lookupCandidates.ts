@@ -7,9 +7,8 @@ export function hasBarcode(product: Product): product is ProductWithBarcode {
   return product.barcode !== null;
 }
 
-/** The products that were saved before their lookup had an answer. */
-export function listPendingProducts({ products }: CollectionState): ProductWithBarcode[] {
-  return [...products.values()]
-    .filter((product) => product.lookupStatus === 'pending')
+export function listPendingProducts(state: CollectionState): ProductWithBarcode[] {
+  return [...state.pendingLookupIds]
+    .flatMap((id) => state.products.get(id) ?? [])
     .filter(hasBarcode);
 }

@@ -1,6 +1,5 @@
 import type { Tag } from '../../db/records';
 import { sortByName } from '../../lib/nameOrder';
-import { resolveId } from '../../store/collectionSelectors';
 import type { CollectionState } from '../../store/collectionState';
 import { getTagSearchText, splitQuery } from '../products/list/searchText';
 
@@ -10,42 +9,23 @@ export interface TagUsage {
 }
 
 interface CachedUsages {
-  products: CollectionState['products'];
+  counts: CollectionState['productCountsByTagId'];
   usages: TagUsage[];
 }
 
-// Several mounted screens select the usages, and share one count per edit.
+// Several mounted screens select the usages, and share one list per edit.
 const usageCache = new WeakMap<CollectionState['tags'], CachedUsages>();
 
 /** Every tag with the number of its products, ordered by name. */
 export function selectTagUsages(state: CollectionState): TagUsage[] {
+  const counts = state.productCountsByTagId;
   const cached = usageCache.get(state.tags);
-  if (cached?.products === state.products) return cached.usages;
+  if (cached?.counts === counts) return cached.usages;
 
   const sortedTags = cached?.usages.map(({ tag }) => tag) ?? sortByName(state.tags.values());
-  const usages = countUsages(state, sortedTags);
-  usageCache.set(state.tags, { products: state.products, usages });
+  const usages = sortedTags.map((tag) => ({ tag, productCount: counts.get(tag.id) ?? 0 }));
+  usageCache.set(state.tags, { counts, usages });
   return usages;
-}
-
-function countUsages(state: CollectionState, tags: Tag[]): TagUsage[] {
-  const counters = tags.map((tag) => ({ tag, productCount: 0, lastProductId: '' }));
-  const countersByTagId = new Map(counters.map((counter) => [counter.tag.id, counter]));
-  for (const mergedId of state.mergedIntoIds.keys()) {
-    const counter = countersByTagId.get(resolveId(state, mergedId));
-    if (counter) countersByTagId.set(mergedId, counter);
-  }
-
-  state.products.forEach(({ tagIds }, productId) => {
-    tagIds.forEach((tagId) => {
-      const counter = countersByTagId.get(tagId);
-      // A product that has both a tag and its merged duplicate counts once.
-      if (!counter || counter.lastProductId === productId) return;
-      counter.lastProductId = productId;
-      counter.productCount++;
-    });
-  });
-  return counters.map(({ tag, productCount }) => ({ tag, productCount }));
 }
 
 /** Omits unused tags. Equally used tags keep their order. */
