@@ -1,22 +1,14 @@
-import { randomUUID } from 'node:crypto';
-
 import axios from 'axios';
-import { chunk, omit } from 'es-toolkit';
+import { chunk } from 'es-toolkit';
 
 import type { PullPage, Schemas, Tokens } from '../../src/api/wireTypes';
-import type {
-  Entity,
-  LiveRecord,
-  Product,
-  ProductChanges,
-  ProfileChanges,
-} from '../../src/db/records';
+import type { Product, ProductChanges, ProfileChanges } from '../../src/db/records';
+import { MAX_BATCH_OPS } from '../../src/sync/pushOutbox';
 import type { Endpoints } from '../endpoints';
 import { createHttpStoreState, type Subscription } from '../fakes/storeState';
 import { createMailboxClient } from '../stand-ins/mailbox/client';
 import type { RecordLists } from '../testing/factories';
-
-const MAX_OPS_PER_PUSH = 500;
+import { buildDelete, buildUpsert } from '../testing/ops';
 
 export interface Credentials {
   email: string;
@@ -77,7 +69,7 @@ function buildAccount(
   });
 
   async function pushOps(allOps: object[]): Promise<void> {
-    for (const ops of chunk(allOps, MAX_OPS_PER_PUSH)) {
+    for (const ops of chunk(allOps, MAX_BATCH_OPS)) {
       const response = await client.post<Schemas['PushResponse']>('/sync/push', { ops });
       const error = response.data.results.find((result) => result.error)?.error;
       if (error) throw new Error(`The server rejected an op with ${error.code}: ${error.detail}`);
@@ -98,31 +90,16 @@ function buildAccount(
         ...products.map((product) => buildUpsert('product', product)),
         ...purchases.map((purchase) => buildUpsert('purchase', purchase)),
       ]),
-    updateProduct: (product, changes) => pushOps([buildEdit('product', product, changes)]),
+    updateProduct: (product, changes) =>
+      pushOps([buildUpsert('product', product, changes, new Date().toISOString())]),
     async updateProfile(changes) {
       const { profile } = await pullRecords();
       if (!profile) throw new Error(`The first pull page of user ${userId} has no profile`);
-      await pushOps([buildEdit('profile', profile, changes)]);
+      await pushOps([buildUpsert('profile', profile, changes, new Date().toISOString())]);
     },
-    deleteRecord: (entity, id) => pushOps([buildDelete(entity, id)]),
+    deleteRecord: (entity, id) => pushOps([buildDelete(entity, { id }, new Date().toISOString())]),
     pullRecords,
     setSubscription: (subscription) =>
       createHttpStoreState(endpoints.standInsUrl).setSubscription(userId, subscription),
   };
-}
-
-function buildUpsert(entity: Entity, record: LiveRecord & { ownerId?: string }): object {
-  const payload = omit(record, ['id', 'ownerId', 'updatedAt']);
-  const { id: entityId, updatedAt } = record;
-  const changedFields = Object.keys(payload);
-  return { id: randomUUID(), op: 'upsert', entity, entityId, updatedAt, changedFields, payload };
-}
-
-function buildEdit(entity: Entity, record: LiveRecord, changes: object): object {
-  const editedRecord = { ...record, ...changes, updatedAt: new Date().toISOString() };
-  return { ...buildUpsert(entity, editedRecord), changedFields: Object.keys(changes) };
-}
-
-function buildDelete(entity: Entity, entityId: string): object {
-  return { id: randomUUID(), op: 'delete', entity, entityId, updatedAt: new Date().toISOString() };
 }
