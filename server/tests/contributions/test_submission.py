@@ -1,4 +1,5 @@
-import re
+"""What the worker sends to Open Food Facts, and which status follows."""
+
 from io import BytesIO
 
 import pytest
@@ -6,20 +7,9 @@ from PIL import Image
 
 from cartlight.extensions import limiter
 from cartlight.tasks.contributions import READ_LIMIT, READ_LIMIT_KEY, send_contribution
-from tests.support.factories import (
-    BARCODE,
-    build_delete,
-    build_edit,
-    build_product,
-    build_profile_edit,
-    create_id,
-)
-from tests.support.images import build_photo_with_metadata
-from tests.support.responses import get_problem
+from tests.support.factories import BARCODE, build_delete, build_edit, build_profile_edit
+from tests.support.open_food_facts import READ_PATH, UPLOAD_PATH, WRITE_PATH
 
-READ_PATH = re.compile("/api/v2/product/")
-WRITE_PATH = "/cgi/product_jqm2.pl"
-UPLOAD_PATH = "/cgi/product_image_upload.pl"
 COMMON_FIELDS = {
     "user_id": "cartlight-app",
     "password": "app-password",
@@ -30,36 +20,6 @@ COMMON_FIELDS = {
 }
 
 
-@pytest.fixture(autouse=True)
-def open_food_facts(httpserver):
-    """Knows no product and accepts every write. One-shot handlers take precedence."""
-    httpserver.expect_request(READ_PATH).respond_with_json({"status": 0}, 404)
-    httpserver.expect_request(WRITE_PATH).respond_with_json({"status": 1})
-    httpserver.expect_request(UPLOAD_PATH).respond_with_json({"status": "status ok", "imgid": 1})
-    return httpserver
-
-
-@pytest.fixture
-def product(device):
-    image_key = device.upload_image(build_photo_with_metadata())
-    product = build_product(barcode=BARCODE, brand="Nordhafer", notes="Private", imageKey=image_key)
-    device.push(product, build_profile_edit(device.user_id, contributeOptIn=True))
-    return product
-
-
-@pytest.fixture
-def run_contribution(device, product, run_queued_tasks):
-    """Return a function that contributes, runs the worker and returns the final status."""
-
-    def run_contribution(*ops_while_queued, **fields):
-        contribution_id = device.contribute_product(product, **fields).json["id"]
-        device.push(*ops_while_queued)
-        run_queued_tasks()
-        return device.request("GET", f"/contributions/{contribution_id}").json
-
-    return run_contribution
-
-
 def list_writes(open_food_facts):
     return [request for request, _ in open_food_facts.log if request.method == "POST"]
 
@@ -68,20 +28,6 @@ def publish_product(open_food_facts, **fields):
     open_food_facts.expect_oneshot_request(READ_PATH).respond_with_json(
         {"status": 1, "product": fields}
     )
-
-
-def test_contribution_starts_as_pending(device, product):
-    contribution_id = create_id()
-
-    response = device.contribute_product(product, id=contribution_id)
-
-    assert response.status_code == 202
-    assert response.json == {
-        "id": contribution_id,
-        "productId": product["entityId"],
-        "status": "pending",
-        "sentAt": None,
-    }
 
 
 def test_accepted_contribution_becomes_sent(run_contribution):
@@ -220,32 +166,6 @@ def test_task_is_postponed_at_the_read_limit(device, product, open_food_facts, r
     assert redis.llen("celery") == 1
 
 
-def test_contribution_requires_the_opt_in(device):
-    product = build_product(barcode=BARCODE)
-    device.push(product)
-
-    assert get_problem(device.contribute_product(product)) == (403, "opt_in_required")
-
-
-@pytest.mark.parametrize("barcode", [None, "2406024003177", "02406024003177", "212345678909"])
-def test_missing_or_variable_measure_barcode_is_refused(device, product, barcode):
-    device.push(build_edit(product, time=10, barcode=barcode))
-
-    assert get_problem(device.contribute_product(product)) == (422, "barcode_not_contributable")
-
-
-def test_ean8_that_starts_with_2_is_accepted(device, product):
-    device.push(build_edit(product, time=10, barcode="22007377"))
-
-    assert device.contribute_product(product).status_code == 202
-
-
-def test_product_of_another_user_is_unknown(other_user_device, product):
-    other_user_device.push(build_profile_edit(other_user_device.user_id, contributeOptIn=True))
-
-    assert get_problem(other_user_device.contribute_product(product)) == (404, "unknown_product")
-
-
 def test_image_of_another_user_is_not_sent(
     device, other_user_device, product, run_contribution, open_food_facts
 ):
@@ -253,9 +173,3 @@ def test_image_of_another_user_is_not_sent(
 
     assert run_contribution()["status"] == "failed"
     assert open_food_facts.log == []
-
-
-def test_contribution_of_another_user_is_not_found(other_user_device, run_contribution):
-    response = other_user_device.request("GET", f"/contributions/{run_contribution()['id']}")
-
-    assert get_problem(response) == (404, "not_found")
