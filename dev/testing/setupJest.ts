@@ -22,7 +22,6 @@ jest.mock('expo-image', () => ({
   Image: Object.assign(jest.requireActual('react-native').Image, {
     clearDiskCache: jest.fn(async () => true),
     clearMemoryCache: jest.fn(async () => true),
-    prefetch: jest.fn(async () => true),
   }),
 }));
 jest.mock('expo-haptics', () => ({
@@ -30,7 +29,6 @@ jest.mock('expo-haptics', () => ({
   NotificationFeedbackType: { Success: 'success', Warning: 'warning', Error: 'error' },
   impactAsync: jest.fn(async () => undefined),
   notificationAsync: jest.fn(async () => undefined),
-  selectionAsync: jest.fn(async () => undefined),
 }));
 jest.mock('expo-splash-screen', () => ({ hide: jest.fn(), preventAutoHideAsync: jest.fn() }));
 

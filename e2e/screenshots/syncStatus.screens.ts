@@ -1,3 +1,4 @@
+import { openSettings } from '../support/accountSteps';
 import { buildSampleRecords, expect, test } from '../support/screenshots';
 
 test('synced, waiting and failed', async ({ openApp, capture, t }) => {
@@ -6,7 +7,7 @@ test('synced, waiting and failed', async ({ openApp, capture, t }) => {
   const detailsButton = page.getByRole('button', { name: t('sync.details') });
   const productRow = page.getByRole('button', { name: /^Oat drink barista/ });
 
-  await page.getByRole('tab', { name: t('common.tabs.settings') }).click();
+  await openSettings(page, t);
   await page.getByRole('button', { name: account.email }).click();
   await capture('sync-synced');
 

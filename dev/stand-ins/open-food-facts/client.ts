@@ -1,8 +1,8 @@
 import { randomInt } from 'node:crypto';
 
 import axios from 'axios';
-import { sum } from 'es-toolkit';
 
+import { buildEan13 } from '../../sample-data/barcodes';
 import type { SampleProduct } from '../../sample-data/sampleProducts';
 import { buildProductFields, type Fault, type ProductFields, type RecordedWrite } from './database';
 
@@ -17,9 +17,7 @@ export interface OpenFoodFactsClient {
 
 /** A random valid EAN-13 that the stand-in does not know. */
 export function generateBarcode(): string {
-  const payload = String(randomInt(420_000_000_000, 440_000_000_000));
-  const weightedSum = sum([...payload].map((digit, index) => Number(digit) * (index % 2 ? 3 : 1)));
-  return `${payload}${(10 - (weightedSum % 10)) % 10}`;
+  return buildEan13(randomInt(420_000_000_000, 440_000_000_000));
 }
 
 export function createOpenFoodFactsClient(standInsUrl: string): OpenFoodFactsClient {
