@@ -2,7 +2,7 @@ import { appleAuth, appleAuthAndroid } from '@invertase/react-native-apple-authe
 import { GoogleSignin, isErrorWithCode } from '@react-native-google-signin/google-signin';
 import { noop } from 'es-toolkit';
 import { Networking, Platform } from 'react-native';
-import { v4 as createUuid } from 'uuid';
+import { v4 as generateUuid } from 'uuid';
 
 import type { AppleCredential, GoogleCredential, IdentityProviders } from '../identityProviders';
 import { appleSettingsSchema, googleSettingsSchema, readSettings } from './buildConfig';
@@ -67,7 +67,7 @@ async function openAppleWebFlow(nonce: string): Promise<AppleResponse | null> {
 }
 
 async function signInWithApple(): Promise<AppleCredential | null> {
-  const nonce = createUuid();
+  const nonce = generateUuid();
   const response = await (Platform.OS === 'ios' ? openAppleSheet(nonce) : openAppleWebFlow(nonce));
   if (!response) return null;
 

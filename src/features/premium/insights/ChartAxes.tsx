@@ -19,8 +19,9 @@ interface LabelSizes {
   height: number;
 }
 
-/** The room that the axis labels need at the user's text size. */
-export function useLabelSizes({ price, currency }: Purchase): LabelSizes {
+/** The label sizes at the user's text size, for prices up to that of `highestPurchase`. */
+export function useLabelSizes(highestPurchase: Purchase): LabelSizes {
+  const { price, currency } = highestPurchase;
   const language = useLanguage();
   const scale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   // One character spare, since the top tick can have a digit more than the highest price.

@@ -1,5 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
-import { v4 as createUuid } from 'uuid';
+import { v4 as generateUuid } from 'uuid';
 
 import type { ImageFiles } from '../../images';
 import { createTemporaryFile, deleteTemporaryFiles } from '../temporaryFiles';
@@ -23,7 +23,7 @@ export const imageFiles: ImageFiles = {
 
   async writeBytes(imageKey, bytes) {
     // The move is atomic, so an interrupted write leaves no truncated image to display or upload.
-    const temporaryFile = createTemporaryFile(createUuid());
+    const temporaryFile = createTemporaryFile(generateUuid());
     await temporaryFile.write(bytes);
     imageDirectory.create({ idempotent: true });
     await temporaryFile.move(getFile(imageKey), { overwrite: true });
